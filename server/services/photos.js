@@ -1,0 +1,39 @@
+// Turns an uploaded photo into what may leave the server: an upright, baseline sRGB JPEG with no metadata.
+const pLimit = require('p-limit');
+const sharp = require('sharp');
+const { LIMITS } = require('../config/limits');
+const { ApiError } = require('../rules/api-error');
+const { formatProblem } = require('../rules/photo-format');
+
+const JPEG_QUALITY = 85;
+// sharp shares Node's four pool threads with DNS, so a backlog waits here and not in front of new connections.
+const inTurn = pLimit(4);
+
+// No photo is seen twice, so libvips' cache would only hold memory.
+sharp.cache(false);
+
+function failureOf(error) {
+  return /pixel limit/.test(error.message)
+    ? new ApiError('TOO_LARGE', `A photo can have ${LIMITS.photoPixels / 1e6} megapixels at most.`)
+    : new ApiError('BAD_PHOTO', 'The photo is damaged or cut off. Take it again.');
+}
+
+/** Gives JPEG bytes whose longer side is at most `side` pixels, or refuses with BAD_PHOTO or TOO_LARGE. */
+async function normalisePhoto(bytes, side) {
+  const problem = formatProblem(bytes);
+  if (problem) throw new ApiError('BAD_PHOTO', problem);
+  try {
+    // Some phones write JPEGs that decode well but with a warning, which sharp would refuse by default.
+    return await inTurn(() =>
+      sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.photoPixels })
+        .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: JPEG_QUALITY })
+        .toBuffer(),
+    );
+  } catch (error) {
+    throw failureOf(error);
+  }
+}
+
+module.exports = { normalisePhoto };

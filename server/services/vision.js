@@ -1,0 +1,80 @@
+// The client for the vision model: photos and a JSON schema in, a validated object out, all within one deadline.
+const { setTimeout: pause } = require('node:timers/promises');
+const Ajv = require('ajv');
+const { ApiError, modelFailed } = require('../rules/api-error');
+const { USUAL_DIALECT, readCompletion, readRefusal, requestBody } = require('../rules/chat-completions');
+
+const FIRST_BACKOFF_MS = 400;
+const MAX_BACKOFF_MS = 4000;
+
+const modelTimedOut = () => new ApiError('AI_TIMEOUT', 'Analyzing the photo took too long. Try again.');
+
+function waitBefore(retry, retryAfter) {
+  const backoff = Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** retry) * (0.5 + Math.random() / 2);
+  return Number(retryAfter) > 0 ? Number(retryAfter) * 1000 : backoff;
+}
+
+function createVisionClient({ url, model, apiKey, reasoningEffort, timeoutMs }) {
+  // Ajv keeps each compiled schema by its identity, so callers pass constants.
+  const ajv = new Ajv({ allowUnionTypes: true, removeAdditional: true });
+  const headers = {
+    'Content-Type': 'application/json',
+    ...(apiKey && { Authorization: `Bearer ${apiKey}` }),
+  };
+  let dialect = USUAL_DIALECT;
+
+  /** One exchange. Gives `{ completion }`, or advice in the form of `readRefusal`. */
+  async function send(question, signal) {
+    const sent = requestBody({ model, reasoningEffort }, dialect, question);
+    try {
+      const request = { method: 'POST', headers, body: JSON.stringify(sent), redirect: 'error', signal };
+      const response = await fetch(`${url}/chat/completions`, request);
+      const body = await response.text();
+      if (response.ok) return { completion: body };
+      return { ...readRefusal(response.status, body, sent), retryAfter: response.headers.get('retry-after') };
+    } catch (error) {
+      signal.throwIfAborted();
+      return { problem: `no reply from VISION_URL (${error.cause?.code ?? error.message})`, retries: 1 };
+    }
+  }
+
+  async function sendUntilAnswered(question, signal) {
+    const deadline = performance.now() + timeoutMs;
+    const failures = [];
+    for (;;) {
+      const { completion, change, problem, retries, retryAfter } = await send(question, signal);
+      if (!problem) return completion;
+      if (change) {
+        dialect = { ...dialect, ...change };
+        continue;
+      }
+      const waitMs = waitBefore(failures.length, retryAfter);
+      const repeats = failures.filter((earlier) => earlier === problem).length;
+      if (repeats >= retries || performance.now() + waitMs >= deadline) throw modelFailed(problem);
+      failures.push(problem);
+      await pause(waitMs, null, { signal }).catch(() => signal.throwIfAborted());
+    }
+  }
+
+  /**
+   * Asks `{ name, instructions, schema, images: [{ label, jpeg }], text?, maxTokens? }` and gives the answer, or
+   * fails with AI_FAILED, AI_TIMEOUT or the reason of `signal`. `onAnswer` hears of any answer, usable or not.
+   */
+  async function ask({ signal, onAnswer, ...question }) {
+    const clock = new AbortController();
+    const timer = setTimeout(() => clock.abort(modelTimedOut()), timeoutMs);
+    const either = AbortSignal.any([clock.signal, signal].filter(Boolean));
+    const completion = await sendUntilAnswered(question, either).finally(() => clearTimeout(timer));
+    onAnswer?.();
+
+    const { value, problem } = readCompletion(completion, question.schema);
+    if (problem) throw modelFailed(problem);
+    const fits = ajv.compile(question.schema);
+    if (!fits(value)) throw modelFailed(ajv.errorsText(fits.errors, { dataVar: 'answer' }));
+    return value;
+  }
+
+  return { ask };
+}
+
+module.exports = { createVisionClient };
