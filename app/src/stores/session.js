@@ -1,0 +1,78 @@
+// Who is signed in. Each sign-in opens that account's own stores, and signing out closes them.
+import { createStore } from 'zustand/vanilla';
+import { cleanCode, cleanEmail } from '@flipwren/common/credentials';
+import { messageFor, UserError } from '../utils/errors';
+import { openAccount } from './account';
+
+const USER_KEY = 'flipwren/user';
+
+export function createSession(services) {
+  const { api, storage, token: keychain } = services;
+  const store = createStore(() => ({ restored: false, account: null, expiredEmail: null }));
+  const rememberUser = (user) => storage.multiSet([[USER_KEY, JSON.stringify(user)]]);
+
+  function open(user, token) {
+    store.getState().account?.close();
+    const isCurrent = () => store.getState().account === account;
+    const account = openAccount(services, {
+      user,
+      token,
+      // The stored copy only serves the next offline launch, so failing to refresh it loses nothing.
+      onUser: (latest) => isCurrent() && rememberUser(latest).catch(() => {}),
+      onSignedOut: () => isCurrent() && leave({ expiredEmail: user.email }),
+    });
+    store.setState({ restored: true, account, expiredEmail: null });
+  }
+
+  async function leave({ expiredEmail = null } = {}) {
+    const { account } = store.getState();
+    store.setState({ account: null, expiredEmail });
+    await Promise.allSettled([account?.close(), keychain.clear(), storage.multiRemove([USER_KEY])]);
+  }
+
+  /** Reopens the last sign-in without the network. */
+  async function restore() {
+    try {
+      const [token, [[, user]]] = await Promise.all([keychain.read(), storage.multiGet([USER_KEY])]);
+      if (token && user) return open(JSON.parse(user), token);
+    } catch {
+      // A keychain that can't be read, as after moving to a new phone, just means signing in again.
+    }
+    return store.setState({ restored: true });
+  }
+
+  async function signIn({ email, password, code }) {
+    const proof = password === undefined ? { code: cleanCode(code) } : { password };
+    const { token, user } = await api.send('POST', '/auth/login', {
+      body: { email: cleanEmail(email), ...proof },
+    });
+    // With the old user gone first, an interrupted sign-in can't pair one account's token with another's data.
+    await storage.multiRemove([USER_KEY]);
+    await keychain.save(token);
+    await rememberUser(user);
+    open(user, token);
+  }
+
+  function signOut() {
+    // Signing out works offline too; the server's row then expires by itself.
+    store
+      .getState()
+      .account.call('POST', '/auth/logout')
+      .catch(() => {});
+    return leave();
+  }
+
+  /** Nothing on the phone is touched until the server has agreed. */
+  async function deleteAccount() {
+    const { account } = store.getState();
+    await account.call('DELETE', '/account').catch((error) => {
+      throw new UserError(`${messageFor(error)} Nothing on this phone was deleted.`, { code: error.code });
+    });
+    await leave();
+    await account.erase();
+  }
+
+  const requestCode = (email) => api.send('POST', '/auth/code', { body: { email: cleanEmail(email) } });
+
+  return { store, restore, requestCode, signIn, signOut, deleteAccount };
+}
