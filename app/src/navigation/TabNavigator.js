@@ -1,0 +1,60 @@
+// The four tabs.
+import { StyleSheet } from 'react-native';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import { Colors, FontSize, Size } from '../constants/theme';
+import useReminderTaps from '../hooks/useReminderTaps';
+import useSetAsideReport from '../hooks/useSetAsideReport';
+import CheckScreen from '../screens/CheckScreen';
+import HaulScreen from '../screens/HaulScreen';
+import InventoryScreen from '../screens/InventoryScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import { HEADER_OPTIONS } from './options';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  ['Check', CheckScreen, 'scan'],
+  ['Haul', HaulScreen, 'bag-handle'],
+  ['Inventory', InventoryScreen, 'shirt'],
+  ['Settings', SettingsScreen, 'settings'],
+];
+
+export default function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  useReminderTaps();
+  useSetAsideReport();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        ...HEADER_OPTIONS,
+        tabBarInactiveTintColor: Colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: Size.tabBar + insets.bottom },
+      }}
+    >
+      {TABS.map(([name, component, icon]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            headerShown: name !== 'Check',
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size="lg" tone={focused ? 'accent' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: FontSize.sm - 1, fontWeight: '700' },
+});
