@@ -12,13 +12,14 @@ const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 export function createRecords(storage, photos) {
   const tables = createRecordTables();
   const store = createStore(() => ({
-    revision: 0,
+    /** The `{ type, id, record }` entries of the latest change. */
+    changed: [],
     loaded: {},
     loadError: null,
     setAside: 0,
     newlySetAside: 0,
   }));
-  const announce = (patch) => store.setState((state) => ({ revision: state.revision + 1, ...patch }));
+  const announce = (patch) => store.setState({ changed: [], ...patch });
   const settings = () => tables.get('settings', DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
   let lastChange = Promise.resolve();
   let closed = false;
@@ -88,7 +89,7 @@ export function createRecords(storage, photos) {
       const entries = [...pending.values()];
       await storage.write(entries);
       dropUnusedPhotos(tables.apply(entries));
-      announce();
+      announce({ changed: entries });
     }
     return result;
   }

@@ -8,7 +8,7 @@ export function createSubscription(account) {
   const { billing } = account.services;
   const store = createStore(() => ({ status: null }));
 
-  const fromStore = (step, problem) =>
+  const explained = (step, problem) =>
     step.catch((cause) => Promise.reject(new UserError(problem, { cause })));
 
   async function redeem(status) {
@@ -23,12 +23,15 @@ export function createSubscription(account) {
   // Marks the account first, so that a purchase whose receipt didn't reach the server is sent again later.
   async function claim(status) {
     if (isRunning(status)) await account.preferences.save({ subscriber: true });
-    return redeem(status);
+    return explained(
+      redeem(status),
+      'Your subscription is safe, but Flipwren couldn’t confirm it yet. Tap Restore purchases in a moment.',
+    );
   }
 
   /** Whether the user now has Pro; false when they cancelled. */
   async function purchase(planId) {
-    const status = await fromStore(
+    const status = await explained(
       billing.purchase(planId),
       'The purchase didn’t go through. Please try again.',
     );
@@ -37,7 +40,7 @@ export function createSubscription(account) {
 
   /** Whether a running subscription was found. */
   const restore = async () =>
-    claim(await fromStore(billing.restore(), 'The store couldn’t be reached. Please try again.'));
+    claim(await explained(billing.restore(), 'The store couldn’t be reached. Please try again.'));
 
   // The phone's subscription renews Pro only for an account that bought or restored it, not for whoever signs in.
   async function refresh() {
@@ -57,7 +60,7 @@ export function createSubscription(account) {
   }
 
   const getPlans = () =>
-    fromStore(billing.getPlans(), 'The plans couldn’t be loaded. Check your connection.');
+    explained(billing.getPlans(), 'The plans couldn’t be loaded. Check your connection.');
 
   return { store, start, getPlans, purchase, restore };
 }
