@@ -10,7 +10,7 @@ const BIRD = `
   <path d="M500 740 L484 834 M450 836 H540 M590 734 L606 834 M584 836 H668"
     fill="none" stroke-width="22" stroke-linecap="round" stroke-linejoin="round" stroke="currentColor"/>`;
 const BEAK = '<path d="M792 362 L908 378 Q918 382 909 388 L800 432 Z"/>';
-const TAG_PLACE = 'translate(520 580) rotate(-17)';
+const TAG_PLACE = 'translate(552 576) rotate(-15) scale(0.92)';
 const TAG_OUTLINE =
   'M-140 -76 H78 Q92 -76 102 -65 L152 -14 Q164 0 152 14 L102 65 Q92 76 78 76 H-140 Q-164 76 -164 52 V-52 Q-164 -76 -140 -76 Z';
 const TAG = `<path transform="${TAG_PLACE}" d="${TAG_OUTLINE}"/>`;

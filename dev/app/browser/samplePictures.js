@@ -1,0 +1,82 @@
+// Puts sample pictures behind the browser's camera and file chooser, so that Expo's own camera and picker still run.
+import { pictureUrl } from './addresses';
+import { blobAt } from './blobs';
+import { storedValue } from './storedValue';
+
+const FIRST_SAMPLE = 'flannel-shirt';
+const FRAME_MS = 100;
+
+const cameraChoice = storedValue('camera', null);
+let scene;
+
+const loadScene = (url) => blobAt(url).then(createImageBitmap);
+
+/** Each has `chosen()`, a sample's id or null for the real thing, and `show(id)`. */
+export const camera = {
+  chosen: cameraChoice.get,
+  /** `url` shows another picture until the page is reloaded. */
+  async show(id, url = pictureUrl(id)) {
+    const changesDevice = !id || !cameraChoice.get();
+    cameraChoice.set(id);
+    if (changesDevice) window.location.reload();
+    else scene = await loadScene(url);
+  },
+};
+
+const libraryChoice = storedValue('library', null);
+export const library = { chosen: libraryChoice.get, show: libraryChoice.set };
+
+async function filmScene() {
+  const first = scene ?? (await loadScene(pictureUrl(camera.chosen())));
+  scene ??= first;
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: scene.width,
+    height: scene.height,
+  });
+  const stream = canvas.captureStream();
+  const [track] = stream.getVideoTracks();
+  // expo-camera mirrors any camera that doesn't say it faces away.
+  track.getSettings = () => ({ width: scene.width, height: scene.height, facingMode: 'environment' });
+
+  (function drawFrame() {
+    if (track.readyState === 'ended') return;
+    Object.assign(canvas, { width: scene.width, height: scene.height });
+    canvas.getContext('2d', { alpha: false }).drawImage(scene, 0, 0);
+    setTimeout(drawFrame, FRAME_MS);
+  })();
+  return stream;
+}
+
+function standBehindCamera() {
+  const { mediaDevices, permissions } = navigator;
+  const openWebcam = mediaDevices.getUserMedia.bind(mediaDevices);
+  const askBrowser = permissions.query.bind(permissions);
+
+  async function showsSample() {
+    if (camera.chosen()) return true;
+    const hasWebcam = (await mediaDevices.enumerateDevices()).some(({ kind }) => kind === 'videoinput');
+    if (!hasWebcam) cameraChoice.set(FIRST_SAMPLE);
+    return !hasWebcam;
+  }
+
+  mediaDevices.getUserMedia = async (wanted) => ((await showsSample()) ? filmScene() : openWebcam(wanted));
+  permissions.query = async (wanted) =>
+    wanted.name === 'camera' && (await showsSample()) ? { state: 'granted' } : askBrowser(wanted);
+}
+
+async function answerChooser({ target: input }) {
+  if (!input.matches('input[type=file][accept*=image]')) return;
+  const id = (input.hasAttribute('capture') ? camera : library).chosen();
+  if (!id) return;
+  // The picker's click can't be cancelled, but a disabled input opens no chooser.
+  input.disabled = true;
+  const picked = new DataTransfer();
+  picked.items.add(new File([await blobAt(pictureUrl(id))], `${id}.jpg`, { type: 'image/jpeg' }));
+  input.files = picked.files;
+  input.dispatchEvent(new Event('change'));
+}
+
+export function offerSamplePictures() {
+  standBehindCamera();
+  document.addEventListener('click', answerChooser, { capture: true });
+}

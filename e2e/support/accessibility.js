@@ -1,0 +1,16 @@
+// Holds whatever is on the screen to axe's rules.
+const { expect } = require('@playwright/test');
+const { source } = require('axe-core');
+
+async function expectAccessible(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ exclude: '#dev-controls' }, { resultTypes: ['violations'] }),
+  );
+  const problems = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html}`));
+  expect(problems, 'serious accessibility problems').toEqual([]);
+}
+
+module.exports = { expectAccessible };
