@@ -50,8 +50,9 @@ function memoryReminders() {
   const scheduled = new Map();
   const taps = signal();
   const reminders = {
-    allowed: true,
-    allow: async () => reminders.allowed,
+    permitted: true,
+    allow: async () => reminders.permitted,
+    allowed: async () => reminders.permitted,
     pending: async () => [...scheduled.values()],
     schedule: async (reminder) => void scheduled.set(reminder.id, reminder),
     cancel: async (id) => void scheduled.delete(id),
