@@ -8,6 +8,7 @@ const { accountRoutes } = require('./routes/account');
 const { authRoutes } = require('./routes/auth');
 const { checkRoutes } = require('./routes/checks');
 const { healthRoutes } = require('./routes/health');
+const { listingRoutes } = require('./routes/listings');
 
 const PREFLIGHT_SECONDS = 7200;
 
@@ -29,6 +30,7 @@ function createApp(parts) {
   app.use('/auth', authRoutes(parts));
   app.use('/account', accountRoutes(parts));
   app.use('/checks', checkRoutes(parts));
+  app.use('/listings', listingRoutes(parts));
 
   app.use(unknownRoute, sendFailure(log));
   return app;

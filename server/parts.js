@@ -6,6 +6,7 @@ const { createMailer } = require('./services/mailer');
 const { createPasswords } = require('./services/passwords');
 const { NO_RECEIPTS } = require('./services/receipts');
 const { createSecrets } = require('./services/secrets');
+const { createTagReader } = require('./services/tag-reader');
 const { createUploadRoom } = require('./services/upload-room');
 const { createVisionClient } = require('./services/vision');
 
@@ -24,6 +25,7 @@ function buildParts(settings, { log = console, limits = LIMITS, ...handedIn } = 
     uploadRoom: createUploadRoom({ maxUploads: limits.heldUploads, maxBytes: limits.heldUploadBytes }),
     mailer: createMailer(settings.mail),
     vision: createVisionClient({ ...settings.vision, timeoutMs: limits.modelCallMs }),
+    tagReader: createTagReader({ weightsFolder: settings.tagReaderWeights }),
     receipts: NO_RECEIPTS,
     ...handedIn,
   };

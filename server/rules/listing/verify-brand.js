@@ -1,0 +1,44 @@
+// Decides whether a proposed brand is what the tag prints. No letter may differ: LIKE is one letter from NIKE.
+const { lineAbove, lineAfter, lineBefore, lineBelow } = require('./tag-layout');
+const { fold, isSmallPrint, squash } = require('./tag-words');
+
+const SURE = 0.8;
+const MAX_NAME_LINES = 4;
+// All that may share a line with the name. Anything else could be the rest of another name: U.S. POLO ASSN. isn't Polo.
+const BEFORE_NAME = '(?:THE|BY|WWW)?';
+const AFTER_NAME =
+  `(?:COM?|INC|LTD|LLC|TM|BRAND|COMPANY|JEANS|DENIM|SPORT|SPORTSWEAR|COLLECTION|PETITES?|KIDS|WOM[AE]NS?
+  |MENS|NEWYORK|LONDON|PARIS|MILANO|USA|(?:ESTD?|SINCE)\\d{4}|MADEIN[A-Z]+|RN\\d+)*`.replace(/\s/g, '');
+const LEADS_TO_A_PLACE = /(MADEIN|FABRIQUE(EN|AU)|HECHOEN)$/;
+
+/** Every way to read on from a line, rightwards or downwards, since names are often stacked. */
+function runsFrom(line, lines, length) {
+  if (!line || line.confidence < SURE || length === 0) return [];
+  const onward = [lineAfter(line, lines), lineBelow(line, lines)].flatMap((next) =>
+    runsFrom(next, lines, length - 1),
+  );
+  return [line.text, ...onward.map((rest) => `${line.text} ${rest}`)];
+}
+
+/** A line in the middle of the care text, in the same lettering, is more care text, in whatever language. */
+function sitsInSmallPrint(line, lines) {
+  const [above, below] = [lineAbove(line, lines), lineBelow(line, lines)];
+  const isSameSmallPrint = (other) => other && line.height < 1.25 * other.height && isSmallPrint(other.text);
+  return (
+    [above, lineBefore(line, lines)].some((other) => other && LEADS_TO_A_PLACE.test(squash(other.text))) ||
+    [above, below].every(isSameSmallPrint)
+  );
+}
+
+/** The proposal when it fills one or more neighbouring lines of the tag, otherwise null. */
+function verifyBrand(proposal, lines) {
+  const name = squash(fold(proposal ?? '').replace(/^\s*THE\s/, ''));
+  if (name.length < 2 || isSmallPrint(proposal) || /^\d?X+[SL]$/.test(name)) return null;
+  const shape = new RegExp(`^${BEFORE_NAME}${name}${AFTER_NAME}$`);
+  const startsName = (line) =>
+    runsFrom(line, lines, MAX_NAME_LINES).some((run) => shape.test(squash(run))) &&
+    !sitsInSmallPrint(line, lines);
+  return lines.some(startsName) ? proposal.trim() : null;
+}
+
+module.exports = { verifyBrand };
