@@ -44,3 +44,7 @@ export const whatItLacks = (item) =>
     'an asking price': item.askingPrice != null,
     'a description': item.description.trim(),
   });
+
+/** The item's posting that is still up on a marketplace, if it has one. */
+export const postingOn = (item, market) =>
+  item.postings.find((posting) => posting.market === market && !posting.removed);

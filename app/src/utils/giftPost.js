@@ -1,0 +1,78 @@
+// A gift post in a Buy Nothing group's manner: friendly sentences, flaws named, and no word of money.
+import { flawText } from './publicText.js';
+import { inWords, oneLine, paragraphs } from './wording.js';
+
+const AMOUNT = /[$€£] ?\d[\d,]*(?:\.\d+)?|\b\d[\d,]*(?:\.\d+)? ?(?:[$€£¢]|(?:dollars?|bucks|usd)\b)/gi;
+const SALES_TALK = /\b(?:price[ds]?|paid|retail(?:s|ed)?|msrp|obo|best offer|offers welcome|shipping)\b/gi;
+const SENTENCE = /\S.*?(?:[.!?](?=\s|$)|$)/g;
+
+const CONDITION_SENTENCES = {
+  newWithTags: 'It’s new, with the tags still on.',
+  newWithoutTags: 'It’s new and unused.',
+  excellent: 'It’s in excellent condition.',
+  good: 'It’s in good condition.',
+  fair: 'It’s well used, with some life left in it.',
+  poor: 'It needs some mending, or could be used for parts.',
+};
+
+/** How the giver picks a neighbor: the choice's name, and how the post says it. */
+export const PICKING = {
+  simmer: [
+    'After a day',
+    'Comment if you’d like it. I’ll let this simmer for a day, then message the person I pick.',
+  ],
+  flash: [
+    'Today',
+    'This is a flash give: comment with when you could come by, and I’ll message someone today.',
+  ],
+};
+
+export const mentionsMoney = (text) => text.search(AMOUNT) >= 0 || text.search(SALES_TALK) >= 0;
+
+const withoutAmounts = (text) =>
+  mentionsMoney(text)
+    ? oneLine(
+        text
+          .replace(AMOUNT, ' ')
+          .replace(SALES_TALK, ' ')
+          .replace(/\(\s*\)|[$€£]/g, ' '),
+      ).replace(/[ ,:–-]+$/, '')
+    : oneLine(text);
+
+const withoutMoneySentences = (text) =>
+  text
+    .split('\n')
+    .map((line) => (line.match(SENTENCE) ?? []).filter((sentence) => !mentionsMoney(sentence)).join(' '))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+const sentence = (text) => text && (/[.!?]$/.test(text) ? text : `${text}.`);
+
+/** The gift's name and details as far as an item gives them. What still needs confirming is left out. */
+export function giftFrom(item) {
+  const sure = (field) => (item.needsConfirm.includes(field) ? '' : (item[field] ?? ''));
+  // Flaws are named even when unconfirmed: a warning too many harms nobody.
+  const flaws = inWords(item.flaws.map(flawText).map(withoutAmounts).filter(Boolean));
+  const measurements = withoutAmounts(item.measurements);
+  const details = [
+    withoutMoneySentences(sure('description')),
+    sure('size') && `The size is ${item.size}`,
+    CONDITION_SENTENCES[sure('condition')],
+    measurements && `Measurements: ${measurements}`,
+    flaws && `Please note: ${flaws}`,
+  ];
+  return { name: withoutAmounts(sure('title')), details: details.filter(Boolean).map(sentence).join(' ') };
+}
+
+/** The post, or an empty text while the gift has no name. */
+export function giftPost({ name, details, pickup, picking }) {
+  const [gift, place] = [withoutAmounts(name), withoutAmounts(pickup)];
+  if (!gift) return '';
+  return paragraphs(
+    `GIVE: ${gift}`,
+    `Hi neighbors! I’d love to pass this on to someone who can use it. ${sentence(withoutMoneySentences(details))}`.trim(),
+    place && sentence(`Pickup: ${place}`),
+    PICKING[picking][1],
+  );
+}
