@@ -9,6 +9,7 @@ const { authRoutes } = require('./routes/auth');
 const { checkRoutes } = require('./routes/checks');
 const { healthRoutes } = require('./routes/health');
 const { listingRoutes } = require('./routes/listings');
+const { privacyRoutes } = require('./routes/privacy');
 
 const PREFLIGHT_SECONDS = 7200;
 
@@ -27,6 +28,7 @@ function createApp(parts) {
   app.use(cors({ origin: settings.corsOrigins, maxAge: PREFLIGHT_SECONDS }));
 
   app.use('/health', healthRoutes(parts));
+  app.use('/privacy', privacyRoutes());
   app.use('/auth', authRoutes(parts));
   app.use('/account', accountRoutes(parts));
   app.use('/checks', checkRoutes(parts));
