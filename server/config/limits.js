@@ -23,6 +23,11 @@ const LIMITS = {
   freeDailyCalls: 20,
   answerSeconds: 7 * DAY,
 
+  // Ends a request's eBay calls before the app's own 30 seconds are up.
+  ebayWorkMs: 25_000,
+  // Outlasts that work, and a publish that eBay may still be finishing after it.
+  ebayLockMs: 60_000,
+
   codeSeconds: 10 * MINUTE,
   codeTries: 5,
   freshSignInSeconds: 10 * MINUTE,
@@ -34,6 +39,8 @@ const LIMITS = {
     codesDaily: { points: 20, duration: DAY },
     wrongPasswords: { points: 10, duration: 15 * MINUTE },
     newAccounts: { points: 20, duration: DAY },
+    ebayLookups: { points: 400, duration: DAY },
+    ebayKeyLookups: { points: 60, duration: HOUR },
   },
 
   sweepMs: 600_000,

@@ -1,4 +1,5 @@
 // The kinds of value a setting can hold. `parse` gives the value, or undefined when the text is not `expected`.
+const { statSync } = require('node:fs');
 const express = require('express');
 
 const kind = (expected, accepts, convert = (value) => value) => ({
@@ -12,12 +13,14 @@ const isWebAddress = (value) =>
   hasScheme(value, ['http', 'https']) && !/[?#]/.test(value) && !new URL(value).username;
 const isDigits = (value) => /^\d+$/.test(value);
 
-function isProxyList(value) {
+/** Express is the judge of a list. It takes no "true" as text, which would let any caller name their own address. */
+function parseProxies(value) {
+  if (value === 'false') return 0;
+  if (isDigits(value)) return Number(value);
   try {
-    express().set('trust proxy', value);
-    return true;
+    return express().set('trust proxy', value).get('trust proxy');
   } catch {
-    return false;
+    return undefined;
   }
 }
 
@@ -42,6 +45,9 @@ function listOf(item) {
   );
 }
 
+const FOLDER = kind('a folder that exists', (value) =>
+  statSync(value, { throwIfNoEntry: false })?.isDirectory(),
+);
 const ANY_ADDRESS = kind('an address', (value) => URL.canParse(value));
 const BASE_ADDRESS = kind(
   'an http:// or https:// address with no query or user name',
@@ -53,11 +59,10 @@ const ORIGIN = kind(
   (value) => isWebAddress(value) && new URL(value).pathname === '/',
   (value) => new URL(value).origin,
 );
-const PROXIES = kind(
-  'a number of proxies, or a list of their addresses or subnets',
-  (value) => isDigits(value) || isProxyList(value),
-  (value) => (isDigits(value) ? Number(value) : value),
-);
+const PROXIES = {
+  expected: 'a number of proxies, or a list of their addresses or subnets',
+  parse: parseProxies,
+};
 
 module.exports = {
   text,
@@ -66,6 +71,7 @@ module.exports = {
   address,
   wholeNumber,
   listOf,
+  FOLDER,
   ANY_ADDRESS,
   BASE_ADDRESS,
   ORIGIN,

@@ -84,6 +84,7 @@ function describeServer(reader) {
         kinds.shaped(/^[a-z]+$/, 'a word such as none or low'),
       ),
     },
+    tagReaderWeights: optional('TAG_READER_WEIGHTS', kinds.FOLDER),
     port: optional('PORT', kinds.wholeNumber(65_535), 3001),
     host: optional('HOST', kinds.shaped(/^[\w.:-]+$/, 'a host name or IP address'), '127.0.0.1'),
     trustProxy: optional('TRUST_PROXY', kinds.PROXIES, 'loopback'),

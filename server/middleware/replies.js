@@ -19,10 +19,12 @@ function unknownRoute() {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  // Express and its body parsers mark what they refuse with a 4xx status.
-  if (error.status === 413) return new ApiError('TOO_LARGE', 'This request is too large.');
-  if (error.status >= 400 && error.status < 500)
-    return invalidInput({ body: "This request couldn't be read. Send valid JSON." });
+  // Express's body parsers set `expose` on what is the caller's fault.
+  if (error.expose) {
+    return error.status === 413
+      ? new ApiError('TOO_LARGE', 'This request is too large.')
+      : invalidInput({ body: "This request couldn't be read. Send valid JSON." });
+  }
   return new ApiError('SERVER_FAULT', 'Something went wrong on our side. Try again.', { cause: error });
 }
 

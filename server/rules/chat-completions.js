@@ -79,7 +79,7 @@ function readCompletion(body, schema) {
 }
 
 function dialectChangeFor(error, sent) {
-  const words = [error?.param, error?.code, error?.message].join(' ');
+  const words = JSON.stringify([error?.param, error?.code, error?.message]);
   return DIALECT_CHANGES.find(
     ({ param, complaint }) =>
       sent[param] !== undefined &&

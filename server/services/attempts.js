@@ -1,4 +1,4 @@
-// Counts tries at signing in, in PostgreSQL so that every process agrees. Subjects are stored as fingerprints.
+// Counts rate-limited tries, in PostgreSQL so that every process agrees. Subjects are stored as fingerprints.
 const { RateLimiterPostgres, RateLimiterRes } = require('rate-limiter-flexible');
 const { ApiError } = require('../rules/api-error');
 
@@ -8,6 +8,8 @@ const REFUSALS = {
   codesDaily: (wait) => `Too many codes were sent to this address today. Try again in ${wait}.`,
   wrongPasswords: (wait) => `Too many wrong passwords. Sign in with a code, or try again in ${wait}.`,
   newAccounts: (wait) => `Too many accounts were made from this network. Try again in ${wait}.`,
+  ebayLookups: (wait) => `You have looked up too many eBay categories today. Try again in ${wait}.`,
+  ebayKeyLookups: (wait) => `Too many unknown signing keys came from this network. Try again in ${wait}.`,
 };
 
 function describeWait(ms) {

@@ -2,5 +2,4 @@
 const { parentPort, workerData } = require('node:worker_threads');
 const bcrypt = require('bcryptjs');
 
-const { method, password, costOrHash } = workerData;
-parentPort.postMessage(bcrypt[method](password, costOrHash));
+parentPort.postMessage(bcrypt[workerData.method](...workerData.args));

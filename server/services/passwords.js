@@ -12,18 +12,19 @@ const WORKER_FILE = require.resolve('./password-worker');
 // Well-formed and matched by nothing. Comparing with it makes an unknown address take as long as a known one.
 const DECOY_HASH = bcrypt.genSaltSync(COST).padEnd(60, '.');
 
-async function onWorker(method, password, costOrHash) {
-  // Keyboards differ in whether "é" is one character or two.
-  const workerData = { method, password: password.normalize('NFC'), costOrHash };
-  const [result] = await once(new Worker(WORKER_FILE, { workerData }), 'message');
+async function onWorker(method, ...args) {
+  const [result] = await once(new Worker(WORKER_FILE, { workerData: { method, args } }), 'message');
   return result;
 }
 
+// Keyboards differ in whether "é" is one character or two.
+const composed = (password) => password.normalize('NFC');
+
 const HASHER = {
-  hash: (password) => onWorker('hashSync', password, COST),
+  hash: (password) => onWorker('hashSync', composed(password), COST),
   // bcrypt reads only 72 bytes, so a longer text would match the password that it starts with.
   matches: async (password, hash) =>
-    !bcrypt.truncates(password) && onWorker('compareSync', password, hash ?? DECOY_HASH),
+    !bcrypt.truncates(composed(password)) && onWorker('compareSync', composed(password), hash ?? DECOY_HASH),
 };
 
 function createPasswords({ maxWaiting }) {

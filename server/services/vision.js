@@ -27,7 +27,7 @@ function createVisionClient({ url, model, apiKey, reasoningEffort, timeoutMs }) 
   async function send(question, signal) {
     const sent = requestBody({ model, reasoningEffort }, dialect, question);
     try {
-      const request = { method: 'POST', headers, body: JSON.stringify(sent), redirect: 'error', signal };
+      const request = { method: 'POST', headers, body: JSON.stringify(sent), redirect: 'manual', signal };
       const response = await fetch(`${url}/chat/completions`, request);
       const body = await response.text();
       if (response.ok) return { completion: body };

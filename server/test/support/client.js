@@ -36,4 +36,7 @@ async function sendCheck(api, { id = randomUUID(), photo, ...fields } = {}) {
     .attach('photo', bytes, 'photo.jpg');
 }
 
-module.exports = { newEmail, fromNewNetwork, agentFor, signIn, sendCheck };
+/** Starts `count` calls together, and gives their results. */
+const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+module.exports = { atOnce, newEmail, fromNewNetwork, agentFor, signIn, sendCheck };
