@@ -1,0 +1,70 @@
+// Finds the header row and the separator: the pair under which the most column names are ones we know.
+import { OTHER_CURRENCY } from './amounts.js';
+import { FIELDS, LOOSE_HEADERS, marketField } from './fields.js';
+import { rowBatches } from './table.js';
+import { cleanText, keyOf, marketOf, oneLine } from './words.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const ROWS_SEARCHED = 40;
+const TEXT_SEARCHED = 32_000;
+const LONGEST_NAME = 80;
+const ASIDE = /\(.*\)|\[.*\]/;
+const OTHER_UNIT = /%|cents/i;
+const NEEDS_GROUP = /^(?:date|price|cost|amount|platform|marketplace)$/i;
+
+const MEANINGS = new Map([
+  ...Object.entries(FIELDS).flatMap(([field, { headers }]) =>
+    headers.map((header, rank) => [keyOf(header), { fields: [field], rank }]),
+  ),
+  ...LOOSE_HEADERS.flatMap(([headers, fields], group) =>
+    headers.split(', ').map((header, place) => [keyOf(header), { fields, rank: 100 * (group + 1) + place }]),
+  ),
+]);
+
+/** The `fields` that a column of this name may hold, and the name's `rank` among rivals. */
+export function meaningOf(name) {
+  if (name.length > LONGEST_NAME) return undefined;
+  if (marketOf(name)) return { fields: [marketField(marketOf(name))], rank: 0 };
+  const spelled = name.replace('#', ' number').replace('%', ' percent').replace(OTHER_CURRENCY, '');
+  const plain = OTHER_UNIT.test(name) ? spelled : spelled.replace(ASIDE, '').replace(/usd\W*$/i, '');
+  return MEANINGS.get(keyOf(spelled)) ?? MEANINGS.get(keyOf(plain));
+}
+
+// A row of data can hold header words too ("eBay", "Sold"), so a title column outweighs all others.
+function scoreOf({ cells }) {
+  const fields = cells.map((cell) => meaningOf(cleanText(cell))?.fields).filter(Boolean);
+  const hasTitle = fields.some(([field]) => field === 'title' || field === 'description');
+  return (hasTitle ? 1000 : 0) + (hasTitle || fields.length > 1 ? fields.length : 0);
+}
+
+/** "Date" and "Price" under the group names "Purchase" and "Sale" become "Purchase Date", "Sale Price". */
+function namesOf(row, above) {
+  const names = row.cells.map((cell) => oneLine(cleanText(cell)));
+  const groups = above?.cells.map(cleanText) ?? [];
+  if (!groups.slice(1).some(Boolean)) return names;
+  let group = '';
+  return names.map((name, index) => {
+    group = groups[index] || group;
+    const joined = `${group} ${name}`.trim();
+    return NEEDS_GROUP.test(name) && meaningOf(joined) ? joined : name;
+  });
+}
+
+/** `{ delimiter, number, names, spaced }`, or null. `spaced` is true when a space follows each separator. */
+export function findHeader(text) {
+  let best = { score: 0 };
+  for (const delimiter of DELIMITERS) {
+    const rows = [];
+    for (const batch of rowBatches(text.slice(0, TEXT_SEARCHED), delimiter)) {
+      if (rows.push(...batch.rows) >= ROWS_SEARCHED) break;
+    }
+    for (const row of rows.slice(0, ROWS_SEARCHED)) {
+      const score = scoreOf(row);
+      if (score > best.score) best = { score, delimiter, row, above: rows[row.number - 2] };
+    }
+  }
+  const { delimiter, row, above } = best;
+  if (!row) return null;
+  const spaced = row.cells.length > 1 && row.cells.slice(1).every((cell) => cell.startsWith(' '));
+  return { delimiter, number: row.number, names: namesOf(row, above), spaced };
+}

@@ -1,0 +1,75 @@
+// Turns one row into its items: one, or as many as its quantity says.
+import { stateOf } from '../items.js';
+import { refuse } from './cells.js';
+import { importKeyOf } from './duplicates.js';
+import { COST_OF } from './fields.js';
+import { livePlaces, readListings, readSale, readStatus } from './selling.js';
+import { conditionOf, folded, keyOf } from './words.js';
+
+const MOST_OF_ONE = 500;
+const OUR_ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
+const NO_SALE = { soldAt: null, soldPrice: null, soldMarket: null, soldFee: null };
+
+function readCondition(row) {
+  const cell = row.value('condition');
+  const condition = cell && conditionOf(cell);
+  if (condition === undefined) row.notes.set('condition', cell);
+  return condition ?? '';
+}
+
+function readQuantity(row, isSold) {
+  const cell = row.value('quantity');
+  if (!cell) return 1;
+  const quantity = Number(/^x? ?(\d+)(?:[.,]00?)? ?(?:x|pcs?)?$/.exec(folded(cell))?.[1]);
+  if (!(quantity <= MOST_OF_ONE))
+    row.refuseCell('quantity', cell, `isn’t a whole number up to ${MOST_OF_ONE}.`);
+  if (isSold && quantity > 1)
+    refuse(`It has one sale but a quantity of ${quantity}. Give each sale its own row.`);
+  if (!isSold && quantity === 0) refuse('Its quantity is 0, and it has no sale.');
+  return Math.max(quantity, 1);
+}
+
+/** Each item's cost. A lot's odd cents go to its first items, so that the shares add up. */
+function costsOf(row, cost, quantity) {
+  const covers = () =>
+    Object.keys(COST_OF).find((answer) => COST_OF[answer].test(row.nameOf('cost'))) ??
+    row.ask('costOf', String(quantity));
+  const costs = Array(quantity).fill(cost);
+  if (quantity === 1 || cost === 0 || covers() !== 'lot') return costs;
+  return costs.map((_, index) => Math.floor(cost / quantity) + (index < cost % quantity ? 1 : 0));
+}
+
+export function itemsOfRow(row) {
+  const id = OUR_ID.test(row.text('id')) ? row.text('id') : null;
+  const title = row.text('title');
+  if (!id && !keyOf(title)) refuse('It has no title.');
+  const cost = row.amount('cost');
+  if (cost === null) row.notes.set('cost', title);
+
+  const item = {
+    id,
+    title,
+    cost: cost ?? 0,
+    askingPrice: row.amount('askingPrice'),
+    brand: row.text('brand') || null,
+    size: row.text('size') || null,
+    stockCode: row.text('stockCode'),
+    bin: row.text('bin'),
+    purchasedAt: row.date('purchasedAt'),
+    category: row.text('category'),
+    condition: readCondition(row),
+    measurements: row.text('measurements'),
+    description: row.text('description'),
+  };
+  const status = readStatus(row);
+  const listings = readListings(row);
+  const sale = readSale(row, item, status, listings);
+  const places = sale ? listings.places : livePlaces(row, item, status, listings);
+  // Another sheet's old sales would raise hundreds of reminders. Our own export names only what is still up.
+  const removed = Boolean(sale) && !id;
+  if (removed && places.some(({ market }) => market !== sale.soldMarket)) row.notes.set('takenDown', title);
+
+  Object.assign(item, sale ?? NO_SALE, { postings: places.map((place) => ({ ...place, removed })) });
+  Object.assign(item, { state: stateOf(item), importKey: importKeyOf(item) });
+  return costsOf(row, item.cost, readQuantity(row, Boolean(sale))).map((share) => ({ ...item, cost: share }));
+}
