@@ -1,4 +1,5 @@
 // Recording and undoing a sale, and what it made. A sale keeps its own fee, so a new rate leaves it alone.
+import { openPostings } from './postings.js';
 import { feeFor } from './profit.js';
 
 const NO_SALE = {
@@ -38,3 +39,28 @@ export const withoutSale = (item, { slip = false } = {}) => ({
 
 export const soldProfit = (item) =>
   item.soldPrice - item.soldFee - item.cost - item.soldShipping - item.soldOtherCosts;
+
+/**
+ * The item with the sale that the seller entered or corrected. The fee is estimated afresh on another
+ * marketplace, or at another price unless the seller gave the real one.
+ */
+export function withEnteredSale(item, { price, market, at }, settings) {
+  const feeStands =
+    item.soldAt && market === item.soldMarket && (price === item.soldPrice || !item.soldFeeIsEstimate);
+  const fee = feeStands
+    ? { fee: item.soldFee, feeIsEstimate: item.soldFeeIsEstimate }
+    : { fee: market ? estimatedFee(item, market, price, settings) : 0, feeIsEstimate: Boolean(market) };
+  return withSale(item, { price, market, at, ...fee });
+}
+
+/** Where the item sold or must have, or undefined when the seller has to say: a guess would set a wrong fee. */
+export function obviousMarket(item, settings) {
+  if (item.soldAt) return item.soldMarket;
+  const listedOn = openPostings(item).map((posting) => posting.market);
+  const candidates = listedOn.length > 0 ? listedOn : settings.marketplaces;
+  return candidates.length === 1 ? candidates[0] : undefined;
+}
+
+/** Whether undoing this sale as a slip would bring back a listing that undoing it as a return would not. */
+export const mayBeStillListedWhereSold = (item) =>
+  item.postings.some((posting) => posting.market === item.soldMarket && !posting.removed);

@@ -1,0 +1,27 @@
+// Where an item is listed, and which of those listings a sale leaves to take down.
+import { marketById } from '@flipwren/common/markets';
+
+/** The listings that a buyer can still find. The one on the marketplace where it sold ended with the sale. */
+export const openPostings = (item) =>
+  item.postings.filter((posting) => !posting.removed && posting.market !== item.soldMarket);
+
+export const awaitsTakeDown = (item) => Boolean(item.soldAt) && openPostings(item).length > 0;
+
+/** A sold item's checklist, ticked rows included. */
+export const takeDownChecklist = (item) =>
+  item.postings.filter((posting) => posting.market !== item.soldMarket);
+
+/** Whether the app published this listing, and so must end it rather than just forget it. */
+export const isPublishedByApp = (posting) => posting.market === 'ebay' && Boolean(posting.externalId);
+
+/** When the longest-running open listing went up, or undefined when there is none. */
+export const listedSince = (item) =>
+  openPostings(item)
+    .map((posting) => posting.postedAt)
+    .sort()[0];
+
+/** "eBay", "eBay and Depop", "eBay, Depop and Etsy". */
+export function marketNames(postings) {
+  const names = postings.map((posting) => marketById(posting.market).name);
+  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');
+}
