@@ -7,6 +7,7 @@ const { requestLog } = require('./middleware/request-log');
 const { accountRoutes } = require('./routes/account');
 const { authRoutes } = require('./routes/auth');
 const { checkRoutes } = require('./routes/checks');
+const { ebayRoutes } = require('./routes/ebay');
 const { healthRoutes } = require('./routes/health');
 const { listingRoutes } = require('./routes/listings');
 const { privacyRoutes } = require('./routes/privacy');
@@ -33,6 +34,7 @@ function createApp(parts) {
   app.use('/account', accountRoutes(parts));
   app.use('/checks', checkRoutes(parts));
   app.use('/listings', listingRoutes(parts));
+  app.use('/ebay', ebayRoutes(parts));
 
   app.use(unknownRoute, sendFailure(log));
   return app;

@@ -2,6 +2,7 @@
 const { openDatabase } = require('./config/database');
 const { LIMITS } = require('./config/limits');
 const { createAttempts } = require('./services/attempts');
+const { createEbayClient } = require('./services/ebay');
 const { createMailer } = require('./services/mailer');
 const { createPasswords } = require('./services/passwords');
 const { NO_RECEIPTS } = require('./services/receipts');
@@ -26,6 +27,7 @@ function buildParts(settings, { log = console, limits = LIMITS, ...handedIn } = 
     mailer: createMailer(settings.mail),
     vision: createVisionClient({ ...settings.vision, timeoutMs: limits.modelCallMs }),
     tagReader: createTagReader({ weightsFolder: settings.tagReaderWeights }),
+    ebay: settings.ebay && createEbayClient(settings.ebay),
     receipts: NO_RECEIPTS,
     ...handedIn,
   };

@@ -5,6 +5,8 @@ const { aspectProblems } = require('./aspects');
 const TITLE_LIMIT = 80;
 const CONDITION_NOTE_LIMIT = 1000;
 const DESCRIPTION_LIMIT = 50_000;
+/** Photos that the app sends side by side. A phone opens few connections to one server. */
+const PARALLEL_UPLOADS = 6;
 const MIN_PRICE = 99;
 const MAX_OUNCES = 150 * 16;
 const MAX_INCHES = 108;
@@ -65,4 +67,4 @@ function listingProblems(listing, category) {
   return Object.fromEntries(Object.entries(problems).filter(([, problem]) => problem));
 }
 
-module.exports = { TITLE_LIMIT, CONDITION_NOTE_LIMIT, descriptorField, listingProblems };
+module.exports = { TITLE_LIMIT, CONDITION_NOTE_LIMIT, PARALLEL_UPLOADS, descriptorField, listingProblems };

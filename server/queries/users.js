@@ -14,7 +14,7 @@ const USER_COLUMNS = `
   users.password_hash IS NOT NULL AS "hasPassword",
   users.free_checks_used AS "freeChecksUsed",
   users.free_listings_used AS "freeListingsUsed",
-  false AS "ebayConnected"`;
+  EXISTS (SELECT FROM ebay_connections WHERE user_id = users.id AND refresh_token IS NOT NULL) AS "ebayConnected"`;
 
 async function findUser(db, userId) {
   const { rows } = await db.query(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);

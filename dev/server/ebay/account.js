@@ -7,6 +7,12 @@ const { Refusal, demand } = require('./refusal');
 const PROGRAM = 'SELLING_POLICY_MANAGEMENT';
 const SERVICE_CODES = ['USPSParcel', 'USPSPriority', 'USPSMedia', 'ShippingMethodStandard'];
 
+const POLICY_DEFAULTS = {
+  fulfillment: { freightShipping: false, globalShipping: false, localPickup: false, pickupDropOff: false },
+  payment: { immediatePay: false, paymentMethods: [] },
+  return: { refundMethod: 'MONEY_BACK' },
+};
+
 const demandField = (condition, longMessage) => demand(condition, 20403, 'Invalid .', { longMessage });
 
 const POLICY_CHECKS = {
@@ -41,10 +47,6 @@ function accountRoutes(world) {
     res.json({ sellerRegistrationCompleted: seller.registered }),
   );
 
-  router.get('/program/get_opted_in_programs', call('getOptedInPrograms'), ({ seller }, res) =>
-    res.json({ programs: seller.optIn === 'applied' ? [{ programType: PROGRAM }] : [] }),
-  );
-
   router.post('/program/opt_in', call('optInToProgram'), ({ seller, body }, res) => {
     demand(body?.programType === PROGRAM, 20401, 'Missing field programType.');
     if (seller.optIn !== 'none') throw new Refusal(409, 25803, 'programType already exists.');
@@ -55,7 +57,7 @@ function accountRoutes(world) {
   for (const [type, check] of Object.entries(POLICY_CHECKS)) {
     const title = type[0].toUpperCase() + type.slice(1);
     const idField = `${type}PolicyId`;
-    const termsOf = (policy) => ({ ...policy, name: null, [idField]: null });
+    const termsOf = (policy) => ({ ...POLICY_DEFAULTS[type], ...policy, name: null, [idField]: null });
 
     router.get(`/${type}_policy`, call(`get${title}Policies`), ({ seller, query }, res) => {
       demandPolicies(seller, query.marketplace_id);
@@ -75,7 +77,7 @@ function accountRoutes(world) {
       demand(!seller.policies[type].some(repeats), 20400, 'Invalid request.', {
         longMessage: 'Duplicate Policy',
       });
-      const policy = { ...body, [idField]: world.nextId() };
+      const policy = { ...POLICY_DEFAULTS[type], ...body, [idField]: world.nextId() };
       seller.policies[type].push(policy);
       res.status(201).location(`${world.origin}${originalUrl}/${policy[idField]}`).json(policy);
     });

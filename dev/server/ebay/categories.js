@@ -9,6 +9,7 @@ function aspect(name, values = [], constraint = {}) {
       aspectUsage: 'RECOMMENDED',
       aspectMode: 'FREE_TEXT',
       aspectDataType: 'STRING',
+      aspectEnabledForVariations: false,
       itemToAspectCardinality: 'SINGLE',
       ...constraint,
     },

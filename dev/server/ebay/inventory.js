@@ -47,6 +47,7 @@ const offersFor = (seller, sku) => [...seller.offers.values()].filter((offer) =>
 
 const offerReply = ({ offerId, keys, details, listing }) => ({
   offerId,
+  hideBuyerDetails: false,
   ...keys,
   ...details,
   status: listing ? 'PUBLISHED' : 'UNPUBLISHED',

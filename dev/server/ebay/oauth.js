@@ -90,7 +90,13 @@ function oauthRoutes(world) {
     '/commerce/identity/v1/user/',
     gate(world, 'commerce.identity.readonly')('getUser'),
     ({ seller }, res) =>
-      res.json({ userId: seller.userId, username: seller.username, accountType: 'INDIVIDUAL' }),
+      res.json({
+        userId: seller.userId,
+        username: seller.username,
+        accountType: 'INDIVIDUAL',
+        registrationMarketplaceId: 'EBAY_US',
+        status: 'CONFIRMED',
+      }),
   );
 
   return router;

@@ -68,6 +68,7 @@ function taxonomyRoutes(world) {
         ({ id, conditions }) => conditions.length > 0 && (ids?.includes(id) ?? true),
       ).map(({ id, conditions }) => ({
         categoryId: id,
+        categoryTreeId: '0',
         itemConditionRequired: true,
         itemConditions: conditions,
       }));

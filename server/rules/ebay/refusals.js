@@ -1,9 +1,10 @@
 // Puts eBay's errors into plain words, each with the form field that mends it.
 const { aspectField } = require('@flipwren/common/ebay/aspects');
+const { ApiError } = require('../api-error');
+const { EbayError } = require('./ebay-error');
 
 const BUSY = 'eBay is limiting requests right now. Nothing was lost; try again later.';
 const DOWN = 'eBay isn’t answering properly. Nothing was lost; try again in a moment.';
-const RECONNECT = 'Your eBay sign-in has expired. Reconnect eBay to carry on.';
 
 const KNOWN_REFUSALS = [
   [[25003], 'price', 'eBay doesn’t accept this price. Change it.'],
@@ -28,6 +29,11 @@ const FIELD_HINTS = [
   ['shipping', /\bshipping/i],
   ['price', /\bprice\b/i],
 ];
+
+const refused = (field, message) => new ApiError('EBAY_REFUSED', message, { field });
+
+const mustReconnect = () =>
+  new ApiError('EBAY_RECONNECT', 'Your eBay sign-in has ended. Reconnect eBay to carry on.');
 
 function plainText({ message = '', longMessage = '' }) {
   return (longMessage.length > message.length ? longMessage : message)
@@ -59,18 +65,17 @@ function refusalOf(error) {
   return { field, message: `eBay says: ${text || `error ${error.errorId}.`}` };
 }
 
-/** An EbayError as our API reports it: `{ code, message }`, and `field` for a refusal. */
+/** An EbayError as our API reports it. Any other error is given back as it is. */
 function explainFailure(failure) {
+  if (!(failure instanceof EbayError)) return failure;
   const { ebayStatus, errors, oauthError } = failure;
-  if (oauthError === 'invalid_grant' || failure.has(1001, 1100)) {
-    return { code: 'EBAY_RECONNECT', message: RECONNECT };
-  }
-  if (ebayStatus === 429) return { code: 'EBAY_FAILED', message: BUSY };
+  if (oauthError === 'invalid_grant' || failure.has(1001, 1100)) return mustReconnect();
   const isOutage = errors.some((error) => /\b(system|internal) error\b/i.test(plainText(error)));
-  const sellerCanMend = [400, 403, 409].includes(ebayStatus) && errors.length > 0 && !isOutage;
-  return sellerCanMend
-    ? { code: 'EBAY_REFUSED', ...refusalOf(errors[0]) }
-    : { code: 'EBAY_FAILED', message: DOWN };
+  if ([400, 403, 409].includes(ebayStatus) && errors.length > 0 && !isOutage) {
+    const { field, message } = refusalOf(errors[0]);
+    return refused(field, message);
+  }
+  return new ApiError('EBAY_FAILED', ebayStatus === 429 ? BUSY : DOWN, { cause: failure });
 }
 
 /** 20403 also stands for a bad field, so only its text tells that the opt-in has yet to apply. */
@@ -84,4 +89,4 @@ const warningsOf = (replies) => [
   ...new Set(replies.flatMap((reply) => reply?.warnings ?? []).map(plainText)),
 ];
 
-module.exports = { RECONNECT, explainFailure, isOptInPending, warningsOf };
+module.exports = { refused, mustReconnect, explainFailure, isOptInPending, warningsOf };

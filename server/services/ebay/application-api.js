@@ -4,6 +4,9 @@ const { allowing } = require('../../rules/ebay/ebay-error');
 const { MARKETPLACE_ID } = require('../../rules/ebay/terms');
 const { sendWithToken } = require('./transport');
 
+const NO_SUCH_KEY = 195001;
+const KEY_KEPT_MS = 60 * 60 * 1000;
+
 /** eBay allows only 1,000 of these grants a day, so callers share one until it expires. */
 function applicationTokens(oauth) {
   const cache = new LRUCache({
@@ -27,6 +30,12 @@ function createApplicationApi(hosts, oauth) {
     max: 1,
     fetchMethod: (id) => get(`/commerce/taxonomy/v1/get_default_category_tree_id?marketplace_id=${id}`),
   });
+  const publicKeys = new LRUCache({
+    max: 20,
+    ttl: KEY_KEPT_MS,
+    fetchMethod: async (id) =>
+      (await get(`/commerce/notification/v1/public_key/${id}`).catch(allowing(NO_SUCH_KEY)))?.key,
+  });
 
   async function taxonomy(path, signal) {
     const { categoryTreeId } = await trees.fetch(MARKETPLACE_ID);
@@ -44,7 +53,8 @@ function createApplicationApi(hosts, oauth) {
           `?filter=categoryIds:%7B${categoryId}%7D`,
         signal,
       ),
-    publicKey: (keyId) => get(`/commerce/notification/v1/public_key/${keyId}`).catch(allowing(195001)),
+    knowsKey: (keyId) => publicKeys.has(keyId),
+    publicKey: (keyId) => publicKeys.fetch(keyId),
   };
 }
 

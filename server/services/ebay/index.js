@@ -7,7 +7,7 @@ const { createVault } = require('./vault');
 const HOST_NAMES = ['auth', 'api', 'apiz', 'apim', 'www'];
 
 function createEbayClient(settings) {
-  const domain = settings.environment === 'sandbox' ? 'sandbox.ebay.com' : 'ebay.com';
+  const domain = settings.env === 'sandbox' ? 'sandbox.ebay.com' : 'ebay.com';
   const hosts = Object.fromEntries(
     HOST_NAMES.map((name) => [name, new URL(settings.origin || `https://${name}.${domain}`).origin]),
   );

@@ -20,11 +20,6 @@ function createSellerApi(hosts, tokens, signal) {
   return {
     identity: () => get(`${hosts.apiz}/commerce/identity/v1/user/`),
     privileges: () => get(`${account}/privilege`),
-
-    async isOptedIn() {
-      const reply = await get(`${account}/program/get_opted_in_programs`);
-      return (reply?.programs ?? []).some(({ programType }) => programType === BUSINESS_POLICIES);
-    },
     optIn: () =>
       post(`${account}/program/opt_in`, { programType: BUSINESS_POLICIES }).catch(allowing(ALREADY_EXISTS)),
 

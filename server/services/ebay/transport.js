@@ -35,7 +35,7 @@ async function attempt(url, { method = 'GET', authorization, json, body, signal 
     });
     text = await response.text();
   } catch {
-    throw new EbayError();
+    throw Object.assign(new EbayError(), { timedOut: limit.signal.aborted || signal?.aborted });
   } finally {
     clearTimeout(timer);
   }
