@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { sortStock, USUAL_ORDER } from '../utils/stockOrder';
 import { findStock } from '../utils/stockSearch';
@@ -11,11 +11,12 @@ const OPENING_STATES = ['live', 'draft', 'sold'];
 export default function useStockView(items) {
   const anyWaiting = useStore(useAccount().sales.store, ({ waiting }) => waiting.length > 0);
   const [choices, setChoices] = useState({ state: null, order: USUAL_ORDER, ...NO_FILTERS });
-  const choose = (changes) => setChoices((before) => ({ ...before, ...changes }));
+  const choose = useCallback((changes) => setChoices((before) => ({ ...before, ...changes })), []);
+  const showOnly = useCallback((changes) => choose({ ...NO_FILTERS, ...changes }), [choose]);
   const { order, market, stillListed } = choices;
   // The typed letter shows at once, and the list follows.
   const query = useDeferredValue(choices.query);
-  const sorted = useMemo(() => sortStock(items, order), [items, order]);
+  const sorted = useMemo(() => sortStock(items ?? [], order), [items, order]);
   const found = useMemo(
     () => findStock(sorted, { query, market, stillListed }),
     [sorted, query, market, stillListed],
@@ -32,6 +33,6 @@ export default function useStockView(items) {
     firstWithItems,
     narrowed: Boolean(query.trim() || market || stillListed),
     choose,
-    showOnly: (changes) => choose({ ...NO_FILTERS, ...changes }),
+    showOnly,
   };
 }

@@ -17,10 +17,10 @@ function questionFor(item) {
   }
   const { name } = marketById(item.soldMarket);
   return {
-    message: `If it never sold, it is still live on ${name}. After a return or a canceled order, list it there again.${staysDown}`,
+    message: `If it never sold, it is still live on ${name}. After a return or a refund, list it there again.${staysDown}`,
     choices: [
       { title: 'It never sold', value: { slip: true } },
-      { title: 'Returned or canceled', variant: 'outline', value: { slip: false } },
+      { title: 'Returned or refunded', variant: 'outline', value: { slip: false } },
     ],
   };
 }

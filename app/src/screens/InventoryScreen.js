@@ -1,5 +1,5 @@
 // The Inventory tab: every draft, live and sold item.
-import { useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import Button from '../components/Button';
 import Column from '../components/Column';
 import EmptyState from '../components/EmptyState';
@@ -9,31 +9,40 @@ import Row from '../components/Row';
 import Screen from '../components/Screen';
 import StockList from '../components/stock/StockList';
 import useRecords from '../hooks/useRecords';
+import useStockView from '../hooks/useStockView';
 
 export default function InventoryScreen({ navigation }) {
   const items = useRecords('items');
+  const view = useStockView(items);
+  const { showOnly } = view;
+
+  const giveAway = useCallback(() => navigation.navigate('Gift', {}), [navigation]);
+  const addItem = useCallback(() => {
+    // The new draft should be in sight on the way back.
+    showOnly({ state: 'draft' });
+    navigation.navigate('Listing', {});
+  }, [navigation, showOnly]);
 
   useLayoutEffect(() => {
-    const open = (screen) => () => navigation.navigate(screen, {});
     navigation.setOptions({
       headerRight: () => (
         <Row gap="xxs">
-          <HeaderAction iconOnly icon="gift-outline" title="Write a gift post" onPress={open('Gift')} />
-          <HeaderAction icon="add" title="Add item" onPress={open('Listing')} />
+          <HeaderAction iconOnly icon="gift-outline" title="Write a gift post" onPress={giveAway} />
+          <HeaderAction icon="add" title="Add item" onPress={addItem} />
         </Row>
       ),
     });
-  }, [navigation]);
+  }, [navigation, giveAway, addItem]);
 
   if (!items) return <Loading text="Loading your inventory" />;
-  if (items.length > 0) return <StockList items={items} />;
+  if (items.length > 0) return <StockList items={items} view={view} />;
   return (
     <Screen>
       <EmptyState
         icon="shirt-outline"
         title="Your inventory is empty"
-        hint="What you add to a haul lands here. Already have stock? Add it, or bring in your spreadsheet."
-        action={{ title: 'Add your first item', onPress: () => navigation.navigate('Listing', {}) }}
+        hint="Whatever you put in a haul lands here. You can also add the stock you already have."
+        action={{ title: 'Add your first item', onPress: addItem }}
       />
       <Column center gap="xxs">
         <Button
@@ -42,12 +51,7 @@ export default function InventoryScreen({ navigation }) {
           title="Import a spreadsheet"
           onPress={() => navigation.navigate('Import')}
         />
-        <Button
-          variant="link"
-          icon="gift-outline"
-          title="Give something away"
-          onPress={() => navigation.navigate('Gift', {})}
-        />
+        <Button variant="link" icon="gift-outline" title="Give something away" onPress={giveAway} />
       </Column>
     </Screen>
   );

@@ -7,6 +7,7 @@ import useAccount from '../../hooks/useAccount';
 import { dayName, dollars } from '../../services/formats';
 import AmountSheet from '../AmountSheet';
 import Card from '../Card';
+import Column from '../Column';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import Txt from '../Txt';
@@ -14,12 +15,17 @@ import FeeSheet from './FeeSheet';
 import SaleCostsSheet from './SaleCostsSheet';
 import SaleSheet from './SaleSheet';
 
-function Line({ text, cents, onPress }) {
+function Line({ text, note, cents, onPress }) {
   return (
     <Tappable accessibilityHint="Edits this amount" onPress={onPress} style={styles.line}>
-      <Txt tone="muted" style={styles.text}>
-        {text}
-      </Txt>
+      <Column gap="xxs" grow>
+        <Txt tone="muted">{text}</Txt>
+        {note ? (
+          <Txt variant="caption" tone="hint">
+            {note}
+          </Txt>
+        ) : null}
+      </Column>
       <Txt bold tone={cents === null ? 'accent' : 'text'}>
         {cents === null ? 'Add' : dollars(cents)}
       </Txt>
@@ -38,7 +44,8 @@ export default function SaleLines({ item }) {
   return (
     <Card flush style={styles.card}>
       <Line
-        text={`${soldOn} · ${dayName(item.soldAt)}`}
+        text={soldOn}
+        note={dayName(item.soldAt)}
         cents={item.soldPrice}
         onPress={() => setEditing('sale')}
       />
@@ -81,6 +88,6 @@ const styles = StyleSheet.create({
     gap: Spacing.sm,
     minHeight: Size.target,
     paddingHorizontal: Spacing.md,
+    paddingVertical: Spacing.sm,
   },
-  text: { flex: 1 },
 });

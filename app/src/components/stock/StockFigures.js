@@ -41,7 +41,7 @@ export default function StockFigures({ draft, live, sold }) {
       {lean ? (
         <Figure
           label="Price estimates"
-          value={`${miss}% off`}
+          value={`Miss by ${miss}%`}
           note={`${LEANS[lean]}. Median of ${counted(sales, 'sale')}.`}
         />
       ) : (

@@ -8,7 +8,6 @@ import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import useOnline from '../../hooks/useOnline';
 import usePrompts from '../../hooks/usePrompts';
-import useStockView from '../../hooks/useStockView';
 import { plainNumber } from '../../services/stockFormats';
 import { USUAL_ORDER } from '../../utils/stockOrder';
 import Column from '../Column';
@@ -24,12 +23,11 @@ import TakeDownBanner from './TakeDownBanner';
 
 const renderItem = ({ item }) => <StockRow item={item} />;
 
-export default function StockList({ items }) {
+export default function StockList({ items, view }) {
   const { ebay, sales } = useAccount();
   const { toast } = usePrompts();
   const online = useOnline();
   const waiting = useStore(sales.store, (takeDowns) => takeDowns.waiting);
-  const view = useStockView(items);
   const { state, order, market, stillListed, query, found } = view;
 
   const list = useRef(null);

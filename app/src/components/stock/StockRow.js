@@ -36,7 +36,6 @@ function chipsOf(item) {
 
 function StockRow({ item }) {
   const navigation = useNavigation();
-  const chips = chipsOf(item);
   const open = () => navigation.navigate(item.soldAt ? 'Sold' : 'Item', { itemId: item.id });
 
   return (
@@ -47,22 +46,19 @@ function StockRow({ item }) {
           <Txt bold numberOfLines={2} style={styles.title}>
             {titleOf(item)}
           </Txt>
-          {item.soldAt ? (
-            <Profit signed cents={soldProfit(item)} />
-          ) : (
-            item.askingPrice != null && <Txt bold>{shortDollars(item.askingPrice)}</Txt>
-          )}
+          {item.soldAt || item.askingPrice == null ? null : <Txt bold>{shortDollars(item.askingPrice)}</Txt>}
         </Row>
         <Txt variant="small" tone="muted" numberOfLines={2}>
           {detailOf(item)}
         </Txt>
-        {chips.length > 0 ? (
+        {item.state === 'draft' ? null : (
           <Row wrap gap="xs">
-            {chips.map((chip) => (
+            {chipsOf(item).map((chip) => (
               <Badge key={chip.text} {...chip} />
             ))}
+            {item.soldAt ? <Profit signed cents={soldProfit(item)} style={styles.profit} /> : null}
           </Row>
-        ) : null}
+        )}
       </Column>
     </Card>
   );
@@ -72,5 +68,6 @@ export default memo(StockRow);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: Spacing.snug },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
+  profit: { marginLeft: 'auto' },
 });
