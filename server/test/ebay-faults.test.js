@@ -23,11 +23,11 @@ const STEPS = [
   'publishOffer',
 ];
 
-/** Every request that the publish screen makes. Gives the last reply. */
+/** Every request that the publish screen makes, with a price changed after the quote. Gives the last reply. */
 async function attempt(item) {
   await item.upload('front.jpg');
   await item.quote();
-  return item.publish();
+  return item.publish({ price: 3900 });
 }
 
 for (const step of STEPS) {

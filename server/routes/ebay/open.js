@@ -21,7 +21,8 @@ function openRoutes(parts) {
     const url = new URL(parts.settings.ebay.returnUrl);
     const outcome = await receiveConsent(parts, req.input);
     for (const [name, value] of Object.entries(outcome)) url.searchParams.set(name, value);
-    res.redirect(url.href);
+    // helmet's default would cut a consent popup off from the page that opened it.
+    res.set('Cross-Origin-Opener-Policy', 'unsafe-none').redirect(url.href);
   });
 
   router.get('/deletion', validateChallenge, (req, res) => {
