@@ -5,8 +5,6 @@
   <title>Back to Flipwren</title>
   <p>You can close this window.</p>
   <script>
-    for (const host of ['localhost', '127.0.0.1']) {
-      window.opener?.postMessage(location.href, `http://${host}:${location.port}`);
-    }
+    window.opener?.postMessage(location.href, '*');
   </script>
 </html>

@@ -5,6 +5,7 @@ const { buildParts } = require('../../server/parts');
 const { startServer } = require('../../server/serve');
 const { LOCAL_RECEIPTS } = require('../local-receipts');
 const { answerCheck } = require('../samples/check-answers');
+const { listingAnswer } = require('../samples/listing-answers');
 const { createAccounts } = require('./accounts');
 const { startControlServer } = require('./control-server');
 const { startEbayStandIn } = require('./ebay');
@@ -35,7 +36,9 @@ async function startStack({
     (hostname) => Object.assign(new URL(appOrigin), { hostname }).origin,
   );
   const inbox = await startMailInbox({ onMessage: onMail });
-  const model = vision ? null : await startVisionStandIn({ answers: { appraisal: answerCheck } });
+  const model = vision
+    ? null
+    : await startVisionStandIn({ answers: { appraisal: answerCheck, listing: listingAnswer } });
   const ebay = withEbay ? await startEbayStandIn({ host: lanAddress ?? LOOPBACK }) : null;
 
   const settings = readSettings({

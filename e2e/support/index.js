@@ -6,9 +6,10 @@ const { openApp } = require('./open-app');
 const { phoneOf } = require('./phone');
 const records = require('./records');
 const { startSite } = require('./site');
+const steps = require('./steps');
 
 // Chromium's own remarks, such as on a refusal or a lost connection that a test brings about.
-const NOT_OURS = /^(Failed to load resource|Canvas2D:|Failed to execute 'postMessage')/;
+const NOT_OURS = /^(Failed to load resource|Canvas2D:)/;
 
 const test = base.extend({
   /** For `startStack`, as in `test.use({ stackOptions: { ebay: false } })` at the top of a file. */
@@ -51,4 +52,4 @@ const test = base.extend({
   ],
 });
 
-module.exports = { test, expect, expectAccessible, SAMPLES, ...records };
+module.exports = { test, expect, expectAccessible, SAMPLES, ...records, ...steps };

@@ -1,6 +1,7 @@
 // What happens to the phone rather than in the app. A `picture` is a sample's id or an image's bytes.
 const fs = require('node:fs/promises');
 const { samplePicture } = require('../../dev/samples/pictures');
+const { screenshot } = require('./screenshots');
 
 const bytesOf = async (picture) => (typeof picture === 'string' ? samplePicture(picture) : picture);
 const dataUrlOf = async (picture) => `data:image/jpeg;base64,${(await bytesOf(picture)).toString('base64')}`;
@@ -10,6 +11,7 @@ async function showUntilSeen({ id, url }) {
   const { camera } = window.flipwrenDev;
   await camera.show(id ?? camera.chosen(), url);
   const context = new OffscreenCanvas(16, 16).getContext('2d', { willReadFrequently: true });
+  context.imageSmoothingEnabled = false;
   const pixelsOf = (source) => {
     context.drawImage(source, 0, 0, 16, 16);
     return context.getImageData(0, 0, 16, 16).data;
@@ -80,19 +82,7 @@ function phoneOf(page) {
         return (await storage.multiGet(keys)).map(([, text]) => JSON.parse(text));
       }, `flipwren/${user.id}/${type}/`),
 
-    /** A picture of the app alone, once its icons and photos are in. */
-    async screenshot(path) {
-      await page.waitForFunction(
-        () =>
-          document.fonts.status === 'loaded' &&
-          [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-      );
-      await page.screenshot({
-        path,
-        animations: 'disabled',
-        style: '#dev-controls .handle { display: none }',
-      });
-    },
+    screenshot: (file) => screenshot(page, file),
   };
 }
 

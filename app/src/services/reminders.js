@@ -16,6 +16,8 @@ async function allow() {
   return answer.granted;
 }
 
+const isAllowed = async () => (await Notifications.getPermissionsAsync()).granted;
+
 async function pending() {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.map(({ identifier, content }) => ({
@@ -60,5 +62,12 @@ export function createReminders() {
       shouldSetBadge: false,
     }),
   });
-  return { allow, pending, schedule, cancel: Notifications.cancelScheduledNotificationAsync, onOpen };
+  return {
+    allow,
+    isAllowed,
+    pending,
+    schedule,
+    cancel: Notifications.cancelScheduledNotificationAsync,
+    onOpen,
+  };
 }

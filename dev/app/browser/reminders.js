@@ -9,6 +9,7 @@ const allBut = (id) => scheduled.get().filter((reminder) => reminder.id !== id);
 
 export const reminders = {
   allow: async () => allowed.get(),
+  isAllowed: async () => allowed.get(),
   pending: async () => scheduled.get(),
   schedule: async ({ id, title, body }) => scheduled.set([...allBut(id), { id, title, body }]),
   cancel: async (id) => scheduled.set(allBut(id)),

@@ -4,7 +4,9 @@ import { blobAt } from './blobs';
 import { storedValue } from './storedValue';
 
 const FIRST_SAMPLE = 'flannel-shirt';
-const FRAME_MS = 100;
+const TICK_MS = 50;
+const EAGER_TICKS = 4;
+const TICKS_A_FRAME = 20;
 
 const cameraChoice = storedValue('camera', null);
 let scene;
@@ -38,11 +40,18 @@ async function filmScene() {
   // expo-camera mirrors any camera that doesn't say it faces away.
   track.getSettings = () => ({ width: scene.width, height: scene.height, facingMode: 'environment' });
 
-  (function drawFrame() {
+  let drawn;
+  let age = 0;
+  (function tick() {
     if (track.readyState === 'ended') return;
-    Object.assign(canvas, { width: scene.width, height: scene.height });
-    canvas.getContext('2d', { alpha: false }).drawImage(scene, 0, 0);
-    setTimeout(drawFrame, FRAME_MS);
+    age = scene === drawn ? age + 1 : 0;
+    drawn = scene;
+    // A still picture needs few frames, and each one costs a browser with no GPU dearly.
+    if (age < EAGER_TICKS || age % TICKS_A_FRAME === 0) {
+      Object.assign(canvas, { width: scene.width, height: scene.height });
+      canvas.getContext('2d', { alpha: false }).drawImage(scene, 0, 0);
+    }
+    setTimeout(tick, TICK_MS);
   })();
   return stream;
 }

@@ -48,6 +48,7 @@
 #dev-controls code {
   font-size: 12px;
   user-select: all;
+  white-space: nowrap;
 }
 #dev-controls .code {
   color: #2f4b9a;

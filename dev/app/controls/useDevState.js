@@ -11,7 +11,7 @@ const readState = async ({ billing, reminders }) => ({
   buyer: await billing.switches.read(),
   subscription: await billing.getStatus(),
   reminders: await reminders.pending(),
-  remindersAllowed: await reminders.allow(),
+  remindersAllowed: await reminders.isAllowed(),
 });
 
 /** `[state, refresh]`. The state is null at first, and its `server` is null while that doesn't answer. */
