@@ -1,10 +1,10 @@
 // A labelled text input with its error beneath. `flagged` marks it as needing to be confirmed.
+// A multiline field grows with its text, from one line when it is `short`.
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Colors, FontSize, Radius, Size, Spacing, Tones } from '../constants/theme';
-import Badge from './Badge';
 import Column from './Column';
-import Row from './Row';
+import FieldLabel from './FieldLabel';
 import Txt from './Txt';
 
 export default function Field({
@@ -14,6 +14,7 @@ export default function Field({
   hint,
   error,
   flagged,
+  short,
   onFocus,
   onBlur,
   style,
@@ -27,15 +28,7 @@ export default function Field({
 
   return (
     <Column gap="xs" style={style}>
-      <Row wrap>
-        <Txt variant="label">{label}</Txt>
-        {flagged ? <Badge text="confirm" tone="warning" /> : null}
-        {aside ? (
-          <Txt variant="small" tone="muted" style={styles.aside}>
-            {aside}
-          </Txt>
-        ) : null}
-      </Row>
+      <FieldLabel label={label} flagged={flagged} aside={aside} />
       <View
         style={[
           styles.box,
@@ -50,7 +43,7 @@ export default function Field({
           placeholderTextColor={Colors.hint}
           onFocus={trackFocus(true, onFocus)}
           onBlur={trackFocus(false, onBlur)}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, short && styles.short]}
           {...input}
         />
       </View>
@@ -66,7 +59,6 @@ export default function Field({
 const ringed = (color) => ({ borderColor: color, boxShadow: `inset 0 0 0 1px ${color}` });
 
 const styles = StyleSheet.create({
-  aside: { marginLeft: 'auto' },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -90,5 +82,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: Size.target * 2.5, paddingVertical: Spacing.snug, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: Size.target * 2.5,
+    paddingVertical: Spacing.snug,
+    textAlignVertical: 'top',
+    fieldSizing: 'content',
+  },
+  short: { minHeight: Size.target, paddingVertical: Spacing.snug + Spacing.xxs },
 });

@@ -52,7 +52,7 @@ function memoryReminders() {
   const reminders = {
     permitted: true,
     allow: async () => reminders.permitted,
-    allowed: async () => reminders.permitted,
+    isAllowed: async () => reminders.permitted,
     pending: async () => [...scheduled.values()],
     schedule: async (reminder) => void scheduled.set(reminder.id, reminder),
     cancel: async (id) => void scheduled.delete(id),

@@ -7,7 +7,7 @@ import { UserError } from '../../utils/errors';
 import StoryCard, { STORY_HEIGHT, STORY_WIDTH } from './StoryCard';
 
 export default function StoryMaker({ ref, check, status }) {
-  const { photos } = useAccount();
+  const { photos, services } = useAccount();
   const card = useRef(null);
   const [photo, setPhoto] = useState(null);
 
@@ -19,6 +19,7 @@ export default function StoryMaker({ ref, check, status }) {
       await new Promise((onLoad, onError) => setPhoto({ source: { uri }, onLoad, onError }));
       await new Promise(requestAnimationFrame);
       return await captureRef(card, {
+        result: services.shareSheet.imageForm,
         format: 'jpg',
         quality: 0.92,
         width: STORY_WIDTH / unit,
