@@ -11,11 +11,10 @@ const MULTIPART = `multipart/form-data; boundary=${BOUNDARY}`;
 const partHead = (disposition) => `--${BOUNDARY}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
 const PHOTO_HEAD = partHead('name="photo"; filename="photo.jpg"');
 
-async function checkBody(id = randomUUID()) {
-  const photo = await picture().jpeg().toBuffer();
+async function checkBody(id = randomUUID(), photo) {
   return Buffer.concat([
     Buffer.from(`${partHead('name="id"')}${id}\r\n${PHOTO_HEAD}`),
-    photo,
+    photo ?? (await picture().jpeg().toBuffer()),
     Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
   ]);
 }
