@@ -2,7 +2,7 @@
 import { flawText } from './publicText.js';
 import { inWords, oneLine, paragraphs } from './wording.js';
 
-const AMOUNT = /[$€£] ?\d[\d,]*(?:\.\d+)?|\b\d[\d,]*(?:\.\d+)? ?(?:[$€£¢]|(?:dollars?|bucks|usd)\b)/gi;
+const AMOUNT = /[$€£] ?\.?\d[\d,]*(?:\.\d+)?|\b\d[\d,]*(?:\.\d+)? ?(?:[$€£¢]|(?:dollars?|bucks|usd)\b)/gi;
 const SALES_TALK = /\b(?:price[ds]?|paid|retail(?:s|ed)?|msrp|obo|best offer|offers welcome|shipping)\b/gi;
 const SENTENCE = /\S.*?(?:[.!?](?=\s|$)|$)/g;
 
@@ -15,16 +15,11 @@ const CONDITION_SENTENCES = {
   poor: 'It needs some mending, or could be used for parts.',
 };
 
-/** How the giver picks a neighbor: the choice's name, and how the post says it. */
-export const PICKING = {
-  simmer: [
-    'After a day',
-    'Comment if you’d like it. I’ll let this simmer for a day, then message the person I pick.',
-  ],
-  flash: [
-    'Today',
-    'This is a flash give: comment with when you could come by, and I’ll message someone today.',
-  ],
+/** When the giver picks a neighbor. Groups prefer an offer that is left to "simmer" to first come, first served. */
+export const PICKING_NAMES = { simmer: 'After a day', flash: 'Today' };
+const PICKING_SENTENCES = {
+  simmer: 'Comment if you’d like it. I’ll let this simmer for a day, then message the person I pick.',
+  flash: 'This is a flash give: comment with when you could come by, and I’ll message someone today.',
 };
 
 export const mentionsMoney = (text) => text.search(AMOUNT) >= 0 || text.search(SALES_TALK) >= 0;
@@ -73,6 +68,6 @@ export function giftPost({ name, details, pickup, picking }) {
     `GIVE: ${gift}`,
     `Hi neighbors! I’d love to pass this on to someone who can use it. ${sentence(withoutMoneySentences(details))}`.trim(),
     place && sentence(`Pickup: ${place}`),
-    PICKING[picking][1],
+    PICKING_SENTENCES[picking],
   );
 }

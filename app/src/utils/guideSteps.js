@@ -1,13 +1,13 @@
 // Fills a marketplace's guide (content/guides) with one item, within that marketplace's limits.
 import { marketById } from '@flipwren/common/markets';
 import { photosToPost } from './listingPhotos.js';
-import { textFromCents } from './money.js';
+import { moneyFormats, textFromCents } from './money.js';
 import { publicDescription } from './publicText.js';
 import { fitTitle } from './titles.js';
-import { oneLine } from './wording.js';
+import { oneLine, paragraphs } from './wording.js';
 
 const APPAREL = ['clothing', 'shoes', 'sneakers', 'handbags', 'accessories'];
-const HASHTAG = /#(?=[\p{L}\p{N}])/gu;
+const HASHTAG = /#[\p{L}\p{N}]+/gu;
 
 const TITLE_STYLES = {
   // Letters, digits and punctuation only, and each of % : & + once.
@@ -37,25 +37,29 @@ const tagsFor = ({ tags }, item) =>
 function descriptionFor(guide, item) {
   const { limit, opensWithTitle, hashtags: most } = guide.description;
   const opening = opensWithTitle ? titleFor(guide, item).text : '';
-  if (!most) return publicDescription(item, { limit, opening });
+  const plain = publicDescription(item, { limit, opening });
+  if (!most) return plain;
 
   // Hashtags that the seller typed count first. Those past the limit stay as plain words.
-  let typed = 0;
-  const description = item.description.replace(HASHTAG, () => (++typed <= most ? '#' : ''));
-  const hashtags = [...new Set(item.styleTags.map((tag) => tag.replace(/[^\p{L}\p{N}]/gu, '').toLowerCase()))]
-    .filter((tag) => tag && !description.toLowerCase().includes(`#${tag}`))
-    .slice(0, Math.max(0, most - typed))
-    .map((tag) => `#${tag}`);
-  return publicDescription({ ...item, description }, { limit, opening, hashtags: hashtags.join(' ') });
+  const typed = plain.text.toLowerCase().match(HASHTAG) ?? [];
+  const added = [
+    ...new Set(item.styleTags.map((tag) => `#${tag.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')}`)),
+  ]
+    .filter((tag) => tag !== '#' && !typed.includes(tag))
+    .slice(0, Math.max(0, most - typed.length));
+  let count = 0;
+  const text = plain.text.replace(HASHTAG, (tag) => (++count <= most ? tag : tag.slice(1)));
+  const tagged = paragraphs(text, added.join(' '));
+  return { ...plain, text: tagged.length <= limit ? tagged : text };
 }
 
 /** The asking price as the marketplace's form takes it. */
-export function priceFor({ price: { wholeDollars, least = 0 } }, { askingPrice }) {
+function priceFor({ price: { wholeDollars, least = 0 } }, { askingPrice }) {
   const rounded = askingPrice > 0 ? Math.max(1, Math.round(askingPrice / 100)) * 100 : 0;
   return Math.max(least, wholeDollars ? rounded : askingPrice);
 }
 
-const dollarsIn = (cents) => `$${textFromCents(cents).replace('.00', '')}`;
+const { shortDollars: dollarsIn } = moneyFormats('en-US');
 const valueOr = (value, remark) => (value?.trim() ? { texts: [oneLine(value)] } : { remark });
 
 // Each gives `texts` to copy, with the `limit` they keep and a `remark`; or the `problem` that stops it.

@@ -5,6 +5,8 @@ import { oneLine } from './wording.js';
 const NEVER_WRITTEN = {
   // The write that has had no answer yet: { id, photos }.
   request: null,
+  // The photos that the latest listing was written from.
+  read: [],
   // The values that the app last filled in. A field that differs from its value here is the seller's own.
   filled: {},
   // The written title without its brand and size; null until a listing has been written.

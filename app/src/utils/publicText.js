@@ -24,11 +24,11 @@ function shortened(prose, limit) {
 }
 
 /**
- * The item's description with its facts, measurements and flaws, between an `opening` line and `hashtags`.
- * To keep within `limit` the hashtags go first, then the prose is shortened, then the facts go. The opening,
- * measurements and flaws are never cut: if they alone are over the limit, so is the text.
+ * The item's description with its facts, measurements and flaws, under any `opening` line. To keep within `limit`
+ * the prose is shortened, and then the facts go. The opening, measurements and flaws are never cut: if they alone
+ * are over the limit, so is the text.
  */
-export function publicDescription(item, { limit = Infinity, opening = '', hashtags = '' } = {}) {
+export function publicDescription(item, { limit = Infinity, opening = '' } = {}) {
   const facts = labelled({ Brand: item.brand, Size: item.size, Condition: CONDITION_NAMES[item.condition] });
   const disclosures = labelled({
     Measurements: item.measurements,
@@ -37,7 +37,7 @@ export function publicDescription(item, { limit = Infinity, opening = '', hashta
   const details = [facts, disclosures].filter(Boolean).join('\n');
   const prose = item.description.trim();
 
-  const whole = paragraphs(opening, prose, details, hashtags);
+  const whole = paragraphs(opening, prose, details);
   if (whole.length <= limit) return { text: whole, isCut: false };
   const room = limit - paragraphs(opening, details).length;
   const text =

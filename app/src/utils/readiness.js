@@ -1,4 +1,5 @@
 // Whether a listing can be posted, and what it still needs.
+import { openPostings } from './postings.js';
 import { inWords } from './wording.js';
 
 /** What the editor calls each field that can need confirming, in the editor's order. */
@@ -46,5 +47,4 @@ export const whatItLacks = (item) =>
   });
 
 /** The item's posting that is still up on a marketplace, if it has one. */
-export const postingOn = (item, market) =>
-  item.postings.find((posting) => posting.market === market && !posting.removed);
+export const postingOn = (item, market) => openPostings(item).find((posting) => posting.market === market);

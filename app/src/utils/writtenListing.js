@@ -12,11 +12,11 @@ import {
 import { photosOfKind } from './listingPhotos.js';
 import { composeTitle, keywordsOf } from './titles.js';
 
-// The fields that are written whole, each with the value that it has in a new item.
+// The fields that are written whole, each with its value in a new item. The title follows the brand and size.
 const BLANKS = {
-  title: '',
   brand: null,
   size: null,
+  title: '',
   condition: '',
   description: '',
   category: '',
@@ -32,6 +32,9 @@ export function openRequest(item) {
   const { request } = writerOf(item);
   return request && isSame(request.photos, photosToRead(item)) ? request : null;
 }
+
+export const hasUnreadPhotos = (item) =>
+  photosToRead(item).some((photo) => !writerOf(item).read.some((read) => isSame(read, photo)));
 
 export const hasListingsLeft = (user) => user.isPro || user.freeListingsUsed < FREE_LISTINGS;
 
@@ -53,8 +56,14 @@ function withDoubt(item, field, isUnchanged) {
 const noteFilled = (item, field, value) =>
   withWriter(item, { filled: { ...writerOf(item).filled, [field]: value } });
 
-const withFilled = (item, field, value) =>
-  withDoubt(noteFilled({ ...item, [field]: value }, field, value), field, isSame(item[field], value));
+/** The written title holds the item's own brand and size, which may not be the ones that were read. */
+const fitted = (item, field, value) =>
+  field === 'title' ? composeTitle(writerOf(item).keywords, item) : value;
+
+function withFilled(item, field, written) {
+  const value = fitted(item, field, written);
+  return withDoubt(noteFilled({ ...item, [field]: value }, field, value), field, isSame(item[field], value));
+}
 
 /** The seller's own flaws stay, those they deleted stay away, and the rest are replaced by what was found. */
 function withFoundFlaws(item, found) {
@@ -84,6 +93,7 @@ export function withWrittenListing(item, listing, sent) {
   const isNews = (field) => !isSame(listing[field], item[field]) && !isSame(listing[field], BLANKS[field]);
   const noted = withWriter(item, {
     request: null,
+    read: sent,
     keywords: keywordsOf(listing),
     offered: Object.fromEntries(own.filter(isNews).map((field) => [field, listing[field]])),
     reasons: Object.fromEntries(
@@ -98,14 +108,13 @@ export function withWrittenListing(item, listing, sent) {
   );
   const found = listing.flaws.map((flaw) => ({ ...flaw, photo: flawPhotos[flaw.photo] ?? null }));
   const filled = free.reduce((so, field) => withFilled(so, field, listing[field]), noted);
-  return withTitleFollowing(withPrices(withFoundFlaws(filled, found), listing));
+  return withPrices(withFoundFlaws(filled, found), listing);
 }
 
 /** `[field, value]` for each written value that the seller may still take in place of their own. */
 export function offersFor(item) {
-  const { offered, keywords } = writerOf(item);
-  return Object.entries(offered)
-    .map(([field, value]) => [field, field === 'title' ? composeTitle(keywords, item) : value])
+  return Object.entries(writerOf(item).offered)
+    .map(([field, value]) => [field, fitted(item, field, value)])
     .filter(([field, value]) => !isSame(item[field], value));
 }
 

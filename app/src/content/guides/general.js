@@ -1,17 +1,5 @@
 // Guides for the marketplaces that ship goods of most kinds.
-import {
-  BRAND,
-  CATEGORY,
-  choose,
-  CONDITION,
-  DESCRIPTION,
-  fill,
-  graded,
-  PHOTOS,
-  PRICE,
-  SIZE,
-  TITLE,
-} from './parts';
+import { BRAND, CATEGORY, choose, CONDITION, DESCRIPTION, fill, graded, PHOTOS, SIZE, TITLE } from './parts';
 
 export const GENERAL_GUIDES = [
   {

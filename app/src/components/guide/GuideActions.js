@@ -1,0 +1,41 @@
+// A guide's footer: open the marketplace's listing form, and record the item as posted there.
+import { Linking } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { marketById } from '@flipwren/common/markets';
+import useAccount from '../../hooks/useAccount';
+import useAction from '../../hooks/useAction';
+import { timeAgo } from '../../services/formats';
+import { postingOn } from '../../utils/readiness';
+import Button from '../Button';
+import Notice from '../Notice';
+import Row from '../Row';
+
+export default function GuideActions({ item, guide }) {
+  const navigation = useNavigation();
+  const { listings } = useAccount();
+  const { name } = marketById(guide.market);
+  const posting = postingOn(item, guide.market);
+  const open = useAction(() => Linking.openURL(guide.formUrl));
+  const mark = useAction(() => listings.markPosted(item.id, guide.market));
+  const viewItem = () => navigation.navigate('Item', { itemId: item.id }, { pop: true });
+
+  return (
+    <>
+      {posting ? (
+        <Notice
+          tone="good"
+          text={`Posted on ${name} ${timeAgo(posting.postedAt)}`}
+          action={{ title: 'View item', onPress: viewItem }}
+        />
+      ) : null}
+      <Row wrap>
+        <Button grow role="link" variant="outline" title={`Open ${name}`} onPress={open.run} />
+        {posting ? (
+          <Button key="done" grow title="Done" onPress={navigation.goBack} />
+        ) : (
+          <Button grow title="Mark as posted" onPress={mark.run} />
+        )}
+      </Row>
+    </>
+  );
+}

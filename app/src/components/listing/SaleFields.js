@@ -1,0 +1,50 @@
+// Condition and asking price, with the price range that was estimated for the item.
+import { StyleSheet } from 'react-native';
+import useTypedValue from '../../hooks/useTypedValue';
+import { shortDollars } from '../../services/formats';
+import { withField } from '../../utils/listingEdits';
+import { centsFromText, priceProblem, textFromCents } from '../../utils/money';
+import { FIELD_LABELS } from '../../utils/readiness';
+import MoneyField from '../MoneyField';
+import Row from '../Row';
+import Txt from '../Txt';
+import ConditionField from './ConditionField';
+import Doubt from './Doubt';
+
+// Text that isn't a price is stored as none, so that an earlier amount is never posted in its place.
+const AS_CENTS = {
+  parse: (text) => (priceProblem(text) ? null : centsFromText(text)),
+  format: textFromCents,
+};
+
+export default function SaleFields({ editor }) {
+  const { item, edit } = editor;
+  const price = useTypedValue(item.askingPrice, AS_CENTS, (cents) =>
+    edit((latest) => withField(latest, 'askingPrice', cents)),
+  );
+  return (
+    <>
+      <Row top>
+        <ConditionField editor={editor} style={styles.half} />
+        <MoneyField
+          label={FIELD_LABELS.price}
+          flagged={item.needsConfirm.includes('price')}
+          error={priceProblem(price.value, { optional: true })}
+          style={styles.half}
+          {...price}
+        />
+      </Row>
+      {item.priceMin != null && item.priceMax != null ? (
+        <Txt variant="small" tone="muted">
+          Estimated to sell for {shortDollars(item.priceMin)} to {shortDollars(item.priceMax)}.
+        </Txt>
+      ) : null}
+      <Doubt field="condition" named editor={editor} />
+      <Doubt field="price" named editor={editor} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});

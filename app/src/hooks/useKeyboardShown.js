@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+/** Whether the on-screen keyboard is up. */
+export default function useKeyboardShown() {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const watches = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => watches.forEach((watch) => watch.remove());
+  }, []);
+  return shown;
+}
