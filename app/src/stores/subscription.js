@@ -13,16 +13,18 @@ export function createSubscription(account) {
 
   async function redeem(status) {
     store.setState({ status });
-    if (!isRunning(status)) return false;
+    // An ended subscription's receipt is sent too, since a refund ends Pro early.
+    if (!status.receipt) return false;
     const { user } = await account.call('POST', '/account/subscription', {
       body: { receipt: status.receipt },
     });
-    return user.isPro;
+    return isRunning(status) && user.isPro;
   }
 
   // Marks the account first, so that a purchase whose receipt didn't reach the server is sent again later.
   async function claim(status) {
-    if (isRunning(status)) await account.preferences.save({ subscriber: true });
+    if (!isRunning(status)) return false;
+    await account.preferences.save({ subscriber: true });
     return explained(
       redeem(status),
       'Your subscription is safe, but Flipwren couldn’t confirm it yet. Tap Restore purchases in a moment.',
