@@ -12,6 +12,14 @@ async function lockListing(db, { userId, itemId }, milliseconds) {
   return rows[0]?.id;
 }
 
+async function isListingLocked(db, { userId, itemId }) {
+  const { rowCount } = await db.query(
+    'SELECT FROM ebay_locks WHERE user_id = $1 AND item_id = $2 AND expires_at > now()',
+    [userId, itemId],
+  );
+  return rowCount === 1;
+}
+
 async function unlockListing(db, lockId) {
   await db.query('DELETE FROM ebay_locks WHERE id = $1', [lockId]);
 }
@@ -61,6 +69,7 @@ module.exports = {
   noteStaged,
   takeStaged,
   lockListing,
+  isListingLocked,
   unlockListing,
   findPhotoUrls,
   savePhotoUrl,

@@ -57,7 +57,13 @@ test("what was reviewed goes live, under the item's UUID", async () => {
 
 test('a SKU with no offers, which eBay answers with 404, is simply unlisted', async () => {
   const seller = await server.readySeller();
-  assert.deepEqual(await seller.item().read(), { state: 'unlisted', listingId: null, url: null, photos: [] });
+  assert.deepEqual(await seller.item().read(), {
+    state: 'unlisted',
+    busy: false,
+    listingId: null,
+    url: null,
+    photos: [],
+  });
 });
 
 test('the description stays text, whole, however long escaping makes it', async () => {
@@ -261,7 +267,13 @@ test("one user can't read, revise or end another's listing", async () => {
   const listed = structuredClone(seller.live());
   const other = await server.readySeller();
   const sameId = other.item({ price: 100 }, item.itemId);
-  assert.deepEqual(await sameId.read(), { state: 'unlisted', listingId: null, url: null, photos: [] });
+  assert.deepEqual(await sameId.read(), {
+    state: 'unlisted',
+    busy: false,
+    listingId: null,
+    url: null,
+    photos: [],
+  });
   await sameId.uploadMissing();
   await sameId.revise().expect(404);
   await sameId.end().expect(404);

@@ -1,7 +1,13 @@
 // Quoting, publishing, revising and ending a listing.
 // eBay's offer is the only record of a listing and every attempt reads it first, so any attempt can be repeated.
 const { listingProblems } = require('@flipwren/common/ebay/listing');
-const { findPhotoUrls, forgetPhotoUrls, noteStaged, takeStaged } = require('../../queries/ebay-listings');
+const {
+  findPhotoUrls,
+  forgetPhotoUrls,
+  isListingLocked,
+  noteStaged,
+  takeStaged,
+} = require('../../queries/ebay-listings');
 const { ApiError } = require('../../rules/api-error');
 const { EbayError } = require('../../rules/ebay/ebay-error');
 const { itemBody, listingFeeOf, offerBody, stateOf } = require('../../rules/ebay/listings');
@@ -18,12 +24,15 @@ const linkTo = ({ ebay }, listingId = null) => ({ listingId, url: listingId && e
 
 async function readListing(parts, item) {
   const { api } = await openSeller(parts, item.userId);
+  // Asked first: once no request is at work, the offer read next holds whatever that request did.
+  const busy = await isListingLocked(parts.db, item);
   const [offer, photoUrls] = await Promise.all([
     api.findOffer(skuOf(item.itemId)),
     findPhotoUrls(parts.db, item),
   ]);
   return {
     state: stateOf(offer),
+    busy,
     ...linkTo(parts, offer?.listing?.listingId),
     photos: [...photoUrls.keys()],
   };
