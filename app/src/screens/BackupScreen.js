@@ -1,5 +1,125 @@
+// Making a backup, and restoring one.
+import { useEffect, useState } from 'react';
+import Button from '../components/Button';
+import JobFooter from '../components/files/JobFooter';
+import Lead from '../components/files/Lead';
+import Points from '../components/files/Points';
+import RestorePreview from '../components/files/RestorePreview';
+import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import useAccount from '../hooks/useAccount';
+import useAction from '../hooks/useAction';
+import useJob from '../hooks/useJob';
+import useSettings from '../hooks/useSettings';
+import useStayForJob from '../hooks/useStayForJob';
+import { counted, dayName, fileSize, fullDate } from '../services/formats';
 
-export default function BackupScreen() {
-  return <Screen />;
+const ABOUT = [
+  ['images-outline', 'One file holds it all', 'Every item, sale, check, haul and photo, and your fees.'],
+  [
+    'cloud-upload-outline',
+    'Keep it off this phone',
+    'Save it to a cloud drive or a computer. Anyone who has the file can read it.',
+  ],
+  [
+    'git-merge-outline',
+    'Restoring loses nothing',
+    'It adds what is missing, and keeps whatever you have changed since.',
+  ],
+];
+
+export default function BackupScreen({ navigation }) {
+  const { stockFiles } = useAccount();
+  const { lastBackupAt } = useSettings();
+  const [made, setMade] = useState(null);
+  const [backup, setBackup] = useState(null);
+  const [restoredFrom, setRestoredFrom] = useState(null);
+  useEffect(() => () => void backup?.close().catch(() => {}), [backup]);
+
+  const shareAgain = useAction(() => made.share());
+  const make = useJob(async (stage) => {
+    setMade(null);
+    const file = await stockFiles.makeBackup(stage('Making your backup…'));
+    await file.share();
+    setMade(file);
+  });
+  const open = useJob(async (stage) => {
+    const file = await stockFiles.pickFile();
+    if (file) setBackup(await stockFiles.openBackup({ file, ...stage('Checking the backup…') }));
+  });
+  const restore = useJob(async (stage, takeSettings) => {
+    await stockFiles.restore({ backup, takeSettings, ...stage('Restoring…') });
+    setRestoredFrom(backup.createdAt);
+    setBackup(null);
+  });
+
+  const running = [make, open, restore].find((job) => job.progress);
+  useStayForJob(Boolean(running), {
+    title: running === make ? 'Stop the backup?' : 'Stop restoring?',
+    message: 'Everything on this phone stays as it is.',
+  });
+
+  if (backup) return <RestorePreview backup={backup} restore={restore} onCancel={() => setBackup(null)} />;
+  if (restoredFrom) {
+    return (
+      <Screen
+        footer={
+          <Button title="See inventory" onPress={() => navigation.popTo('Tabs', { screen: 'Inventory' })} />
+        }
+      >
+        <Lead
+          icon="checkmark"
+          tone="good"
+          title="Backup restored"
+          text={`Everything from ${fullDate(restoredFrom)} is on this phone.`}
+        />
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <Button title="Back up now" disabled={open.busy} onPress={make.run} />
+      <Button
+        variant="link"
+        title="Restore from a backup"
+        busy={open.busy}
+        disabled={make.busy}
+        onPress={open.run}
+      />
+    </>
+  );
+  return (
+    <Screen footer={running ? <JobFooter job={running} /> : actions}>
+      {lastBackupAt ? (
+        <Lead
+          icon="archive-outline"
+          title={`Last backup: ${dayName(lastBackupAt)}`}
+          text={made ? null : 'What you have added since is only on this phone.'}
+        />
+      ) : (
+        <Lead
+          icon="archive-outline"
+          tone="warning"
+          title="No backup yet"
+          text="Your stock is only on this phone. Flipwren keeps no copy of it."
+        />
+      )}
+      {made ? (
+        <Notice
+          tone="good"
+          title="Backup made"
+          text={`${counted(made.items, 'item')}, ${counted(made.photos, 'photo')}, ${fileSize(made.size)}`}
+          action={{ title: 'Share again', onPress: shareAgain.run }}
+        />
+      ) : null}
+      {made?.missingPhotos > 0 ? (
+        <Notice
+          tone="warning"
+          text={`The backup lacks ${counted(made.missingPhotos, 'photo')} no longer on this phone. Keep your older backup too.`}
+        />
+      ) : null}
+      <Points points={ABOUT} />
+    </Screen>
+  );
 }

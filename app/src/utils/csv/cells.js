@@ -10,6 +10,7 @@ import { cleanText, marketsOf, oneLine, quoted, saysNothing, tickOf } from './wo
 const LONGEST = { lines: 20_000, other: 1000 };
 // Marketplaces' reports write what they took off a sale as negative amounts.
 const DEDUCTIONS = ['soldFee', 'soldShipping', 'soldOtherCosts'];
+const NO_MARKETPLACE = /^(?:elsewhere|other|in[ -]person|cash|local(?:ly)?|(?:garage|yard) sale)$/i;
 export const SAVE_AS_UTF8 = 'Save the sheet as “CSV UTF-8” and import that.';
 
 export function refuse(message) {
@@ -80,7 +81,8 @@ export function cellReader(cells, { columnOf, habits, answers }) {
 
   function markets(field) {
     const found = marketsOf(value(field));
-    if (found.unknown.length > 0) ask('otherMarket', found.unknown[0]);
+    const named = found.unknown.find((name) => !NO_MARKETPLACE.test(name));
+    if (named) ask('otherMarket', named);
     return found;
   }
 

@@ -7,7 +7,8 @@ const field = (name, kind, headers) => ({ name, kind, headers: [name, ...headers
 /** The field for a column that is headed by a marketplace, with a tick or date in each row. */
 export const marketField = (market) => `on:${market}`;
 
-export const FIELDS = {
+/** The fields that the preview offers for any column. */
+export const USUAL_FIELDS = {
   title: field(
     'Title',
     'text',
@@ -92,6 +93,10 @@ export const FIELDS = {
     'lines',
     'item description, listing description, product description, desc',
   ),
+};
+
+export const FIELDS = {
+  ...USUAL_FIELDS,
   ...Object.fromEntries(
     MARKETS.map(({ id, name }) => [
       marketField(id),
@@ -118,3 +123,6 @@ export const LOOSE_HEADERS = [
 
 /** Cost headers that say whether a row of several items gives the cost of each or of the lot. */
 export const COST_OF = { each: /unit|each|\bper\b/i, lot: /total|\blot\b/i };
+
+/** What our own export writes under Flipwren ID. */
+export const OUR_ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;

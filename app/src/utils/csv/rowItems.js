@@ -2,12 +2,11 @@
 import { stateOf } from '../items.js';
 import { refuse } from './cells.js';
 import { importKeyOf } from './duplicates.js';
-import { COST_OF } from './fields.js';
+import { COST_OF, OUR_ID } from './fields.js';
 import { livePlaces, readListings, readSale, readStatus } from './selling.js';
 import { conditionOf, folded, keyOf } from './words.js';
 
 const MOST_OF_ONE = 500;
-const OUR_ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 const NO_SALE = { soldAt: null, soldPrice: null, soldMarket: null, soldFee: null };
 
 function readCondition(row) {
@@ -53,7 +52,8 @@ export function itemsOfRow(row) {
     askingPrice: row.amount('askingPrice'),
     brand: row.text('brand') || null,
     size: row.text('size') || null,
-    stockCode: row.text('stockCode'),
+    // Some exports write the number 101 as 101.0.
+    stockCode: id ? row.text('stockCode') : row.text('stockCode').replace(/^(\d+)\.0$/, '$1'),
     bin: row.text('bin'),
     purchasedAt: row.date('purchasedAt'),
     category: row.text('category'),

@@ -18,7 +18,7 @@ export const folded = (text) => oneLine(normal(text, 'NFKC')).trim().toLowerCase
 export const saysNothing = (text) => NOTHING.test(text);
 
 /** Letters and digits alone, so that "Sold price", "SOLD_PRICE" and "soldPrice" are one word. */
-export const keyOf = (text) => folded(text).replace(/[\s!-/:-@[-`{-~\ufe0f]/g, '');
+export const keyOf = (text) => folded(text).replace(/[\s!-/:-@[-`{-~]|\ufe0f/g, '');
 
 export const shortened = (text, length) =>
   text.length > length ? `${text.slice(0, length).replace(/[\ud800-\udbff]$/, '')}…` : text;

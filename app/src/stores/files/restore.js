@@ -1,0 +1,109 @@
+// Merges a checked backup into the account. Photos are only ever added, and they go first; then every record
+// goes in one write. So a restore that stops at any point leaves the records as they were.
+import { photosNeededBy } from '../../utils/backupFormat';
+import {
+  forOtherAccount,
+  isTaken,
+  MERGED_BY_ID,
+  settingsOffer,
+  tallyAgainst,
+  withBackupSettings,
+  withPhotosRenamed,
+} from '../../utils/backupMerge';
+import { readBackup } from './backupReader';
+
+const byType = (valueOf) => Object.fromEntries(MERGED_BY_ID.map((type) => [type, valueOf(type)]));
+const sameBytes = (a, b) => a.length === b.length && a.every((byte, index) => byte === b[index]);
+
+export function createRestore({ id: accountId, records, photos, services }) {
+  const phoneRecords = () => MERGED_BY_ID.flatMap((type) => records.all(type));
+  const takenFrom = (lists) =>
+    byType((type) => lists[type].filter((record) => isTaken(record, records.get(type, record.id))));
+
+  /** The backup's photos to `add`, which includes any that a kept record has lost, and those to `compare`. */
+  async function photoPlan(backup, taken) {
+    const onPhone = new Set(await photos.names());
+    const forTaken = new Set(photosNeededBy(taken));
+    const forKept = new Set(photosNeededBy(byType(records.all)));
+    return {
+      add: backup.photoNames.filter(
+        (name) => !onPhone.has(name) && (forTaken.has(name) || forKept.has(name)),
+      ),
+      compare: backup.photoNames.filter((name) => onPhone.has(name) && forTaken.has(name)),
+    };
+  }
+
+  /** Checks a picked file. Gives the backup, with the `outlook` of restoring it and `close` for afterwards. */
+  async function open(pace, { file }) {
+    try {
+      const backup = await readBackup(file, pace);
+      const outlook = {
+        ...byType((type) => tallyAgainst(backup.records[type], (id) => records.get(type, id))),
+        photos: (await photoPlan(backup, takenFrom(backup.records))).add.length,
+        settings: settingsOffer(backup, records.settings(), phoneRecords()),
+        isOtherAccount: backup.accountId !== accountId,
+      };
+      return { ...backup, name: file.name, outlook, close: file.close };
+    } catch (error) {
+      await file.close();
+      throw error;
+    }
+  }
+
+  /** Gives the new name of each photo whose own is in use for a different picture. */
+  async function addPhotos(backup, { add, compare }, pace, written) {
+    const newNames = new Map();
+    for (const [index, name] of [...add, ...compare].entries()) {
+      await pace.reach(index / (add.length + compare.length));
+      const bytes = await backup.readPhoto(name);
+      if (index >= add.length) {
+        if (sameBytes(bytes, await photos.read(name))) continue;
+        newNames.set(name, `${services.newId()}.jpg`);
+      }
+      const freeName = newNames.get(name) ?? name;
+      await photos.write(freeName, bytes);
+      written.push(freeName);
+    }
+    return newNames;
+  }
+
+  function mergeSettings(
+    draft,
+    {
+      createdAt,
+      records: {
+        settings: [saved],
+      },
+    },
+    takeSettings,
+  ) {
+    const onPhone = records.settings();
+    // On an empty phone, this backup holds everything that there now is.
+    const lastBackupAt = phoneRecords().length === 0 ? createdAt : onPhone.lastBackupAt;
+    const settings = takeSettings ? withBackupSettings(onPhone, saved) : onPhone;
+    draft.put('settings', { ...settings, lastBackupAt }, (takeSettings ? saved : onPhone).updatedAt);
+  }
+
+  async function restore(pace, { backup, takeSettings = backup.outlook.settings.advised }) {
+    const written = [];
+    try {
+      const planned = takenFrom(backup.records);
+      const newNames = await addPhotos(backup, await photoPlan(backup, planned), pace, written);
+      await pace.reach(1);
+      await records.change((draft) => {
+        mergeSettings(draft, backup, takeSettings);
+        // Asked again, since a sale may have come in from eBay while the photos were being copied.
+        for (const [type, taken] of Object.entries(takenFrom(planned))) {
+          for (const record of taken) {
+            const safe = backup.outlook.isOtherAccount ? forOtherAccount(type, record) : record;
+            draft.put(type, withPhotosRenamed(safe, newNames), record.updatedAt);
+          }
+        }
+      });
+    } finally {
+      await records.dropUnusedPhotos(written);
+    }
+  }
+
+  return { open, restore };
+}

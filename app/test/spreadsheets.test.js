@@ -1,0 +1,293 @@
+// Exporting the stock, and importing into it.
+import { CONDITIONS } from '@flipwren/common/goods';
+import { MARKET_IDS } from '@flipwren/common/markets';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { salesYears } from '../src/utils/csv/export';
+import { openPostings } from '../src/utils/postings';
+import { settle } from './support/phone';
+import {
+  anItem,
+  backUp,
+  exportCsv,
+  importCsv,
+  pickedFile,
+  previewCsv,
+  put,
+  restore,
+  startFilesPhone,
+  stockOf,
+} from './support/stockFiles';
+
+const rowsOf = ({ bytes }) => Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;
+const titlesOf = (phone) => stockOf(phone).map(({ title }) => title);
+const sale = (soldAt, fields) => ({
+  soldAt: soldAt.toISOString(),
+  soldPrice: 4000,
+  soldMarket: 'ebay',
+  soldFee: 584,
+  ...fields,
+});
+
+describe('export', () => {
+  test('it has what Excel needs, and a loss stays a number', async () => {
+    const phone = await startFilesPhone();
+    await put(phone, 'items', [
+      anItem({
+        title: 'Café “sign”, 12"',
+        cost: 5000,
+        ...sale(new Date(2024, 11, 31, 23, 30), { soldShipping: 410 }),
+      }),
+    ]);
+    const file = await exportCsv(phone);
+    expect(file.bytes.toString()).toMatch(/^\ufeffStock code,Title,[^\n]*\r\n[^\n]*\r\n$/);
+    expect(rowsOf(file)).toMatchObject([
+      {
+        Title: 'Café “sign”, 12"',
+        Status: 'Sold',
+        Cost: '50.00',
+        'Sold date': '2024-12-31',
+        'Sold on': 'eBay',
+        Fee: '5.84',
+        Profit: '-19.94',
+      },
+    ]);
+  });
+
+  test('no text can run as a formula, or be turned into a date or number', async () => {
+    const texts = [
+      '=HYPERLINK("http://example.com")',
+      '+1+1',
+      '-2+3',
+      '@SUM(A1)',
+      '\t=1',
+      '\r=1',
+      ' =1',
+      '\0=1',
+      '＝1',
+      "'=1",
+      '=1\n=2',
+      '10-12',
+      '7 1/2',
+      '004217',
+      '12E345',
+      'MAR5',
+    ];
+    const fields = {
+      title: 'Title',
+      brand: 'Brand',
+      size: 'Size',
+      bin: 'Bin',
+      stockCode: 'Stock code',
+      category: 'Category',
+      measurements: 'Measurements',
+      description: 'Description',
+    };
+    const phone = await startFilesPhone();
+    await put(
+      phone,
+      'items',
+      texts.map((text) => anItem(Object.fromEntries(Object.keys(fields).map((field) => [field, text])))),
+    );
+    const rows = rowsOf(await exportCsv(phone));
+    for (const column of Object.values(fields)) {
+      expect(rows.map((row) => row[column])).toEqual(
+        texts.map((text) => `'${text.replace('\0', '').trim()}`),
+      );
+    }
+  });
+
+  test('a year’s file holds that year’s sales, in order', async () => {
+    const phone = await startFilesPhone();
+    await put(phone, 'items', [
+      anItem({ title: 'Last', ...sale(new Date(2023, 11, 31, 23, 59)) }),
+      anItem({ title: 'Next year', ...sale(new Date(2024, 0, 1, 0, 1)) }),
+      anItem({ title: 'Unsold' }),
+      anItem({ title: 'First', ...sale(new Date(2023, 0, 1)) }),
+    ]);
+    const file = await exportCsv(phone, { year: 2023 });
+    expect([file.name, rowsOf(file).map((row) => row.Title)]).toEqual([
+      'flipwren-sales-2023.csv',
+      ['First', 'Last'],
+    ]);
+    expect(salesYears(stockOf(phone))).toEqual([
+      { year: 2024, count: 1, profit: 3416 },
+      { year: 2023, count: 2, profit: 6832 },
+    ]);
+  });
+
+  test('a file that can’t be finished is discarded', async () => {
+    const phone = await startFilesPhone();
+    phone.services.files.failsWrite = () => true;
+    await expect(exportCsv(phone)).rejects.toThrow('Free up some space');
+    expect(phone.services.files).toMatchObject({ shared: [], discarded: [expect.stringMatching(/\.csv$/)] });
+  });
+});
+
+describe('export, then import', () => {
+  const word = fc.oneof(
+    fc.string({ unit: fc.constantFrom(...'aZ09=+-@\'",;|/$.é'.split(''), '👕'), minLength: 1 }),
+    fc.constantFrom('Total', 'Title', 'N/A', '10-12', '007', 'eBay', 'Sold'),
+  );
+  const text = (mark) => fc.array(word, { maxLength: 3 }).map((words) => words.join(mark));
+  const cents = fc.integer({ min: 0, max: 10_000_000 });
+  const date = fc
+    .date({ min: new Date(2015, 0), max: new Date(2025, 0), noInvalidDate: true })
+    .map((at) => at.toISOString());
+  const market = fc.constantFrom(...MARKET_IDS);
+  const described = {
+    ...Object.fromEntries(['title', 'bin', 'category'].map((field) => [field, text(' ')])),
+    stockCode: word,
+    brand: fc.option(word),
+    size: fc.option(word),
+    condition: fc.constantFrom('', ...CONDITIONS),
+    measurements: text('\n'),
+    description: text('\n\n'),
+    cost: cents,
+    askingPrice: fc.option(cents),
+  };
+  const sold = {
+    soldPrice: cents,
+    soldMarket: fc.option(market),
+    soldFee: cents,
+    soldFeeIsEstimate: fc.boolean(),
+    soldShipping: cents,
+    soldOtherCosts: cents,
+  };
+  const postings = fc.uniqueArray(fc.record({ market, postedAt: date, removed: fc.boolean() }), {
+    selector: (one) => one.market,
+  });
+  const item = fc
+    .tuple(
+      fc.record({ ...described, postings, purchasedAt: fc.option(date) }),
+      fc.option(fc.record({ ...sold, soldAt: date }), { freq: 2 }),
+    )
+    .map(([fields, saleFields]) => anItem({ ...fields, ...saleFields }));
+
+  const day = (at) => at && new Date(at).toDateString();
+  const bookOf = (phone) =>
+    Object.fromEntries(
+      stockOf(phone).map((one) => [
+        one.id,
+        {
+          ...Object.fromEntries(
+            ['state', ...Object.keys({ ...described, ...sold })].map((field) => [field, one[field]]),
+          ),
+          days: [day(one.purchasedAt), day(one.soldAt)],
+          listed: openPostings(one).map((posting) => [posting.market, day(posting.postedAt)]),
+        },
+      ]),
+    );
+
+  test('gives the same stock on another phone, and adds nothing on either', () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(item, { minLength: 1 }), async (items) => {
+        const [first, second] = [await startFilesPhone(), await startFilesPhone()];
+        await put(first, 'items', items);
+        const { bytes } = await exportCsv(first);
+        expect(await importCsv(second, bytes)).toMatchObject({ problems: [], questions: [], notes: [] });
+        await second.restart();
+        expect(bookOf(second)).toEqual(bookOf(first));
+        for (const phone of [first, second]) expect((await previewCsv(phone, bytes)).fresh).toEqual([]);
+      }),
+      { seed: 5, numRuns: 100 },
+    ));
+
+  test('a row that was copied, ID and all, to start a new item is new', async () => {
+    const phone = await startFilesPhone();
+    await put(phone, 'items', [anItem({ title: 'Coat' })]);
+    const [head, row] = (await exportCsv(phone)).bytes.toString().split('\r\n');
+    const edited = [head, row.replace('Coat', 'Scarf'), row].join('\n');
+    await importCsv(phone, edited);
+    await importCsv(phone, edited);
+    expect(titlesOf(phone)).toEqual(['Coat', 'Scarf']);
+  });
+
+  test('an export without its ID column is still recognised', async () => {
+    const phone = await startFilesPhone();
+    await put(phone, 'items', [anItem({ title: 'Coat' })]);
+    const rows = rowsOf(await exportCsv(phone)).map(({ 'Flipwren ID': id, ...row }) => row);
+    expect(await previewCsv(phone, Papa.unparse(rows))).toMatchObject({
+      fresh: [],
+      known: [{ title: 'Coat' }],
+    });
+  });
+
+  test('a backup restored afterwards brings the photos to those same items', async () => {
+    const [first, second] = [await startFilesPhone(), await startFilesPhone()];
+    await first.account.photos.write('a.jpg', Uint8Array.of(1));
+    await put(first, 'items', [anItem({ title: 'Coat', photos: [{ name: 'a.jpg', kind: 'front' }] })]);
+    await importCsv(second, (await exportCsv(first)).bytes);
+    await restore(second, (await backUp(first)).bytes);
+    expect(stockOf(second)).toEqual(stockOf(first));
+  });
+});
+
+describe('import', () => {
+  test('like rows are separate items, and a later import adds only what is new', async () => {
+    const phone = await startFilesPhone();
+    await importCsv(phone, 'Title,Cost,Price\nTee,2,10\nTee,2,10\nHat,3,12');
+    await put(phone, 'items', [{ ...stockOf(phone)[0], title: 'Band tee', cost: 250 }]);
+    await phone.restart();
+    await importCsv(phone, 'PRICE;ITEM;PAID\n9;hat;3,00\n10;Tee;2\n10;Tee;2\n10;Tee;2');
+    expect(titlesOf(phone).sort()).toEqual(['Band tee', 'Hat', 'Tee', 'Tee']);
+  });
+
+  test('of two like rows, the one that was mended is the one added', async () => {
+    const phone = await startFilesPhone();
+    const sheet = (price) => `Title,Cost,Price\nTee,2,${price}\nTee,2,10`;
+    await importCsv(phone, sheet('thirty'));
+    await importCsv(phone, sheet('30'));
+    expect(stockOf(phone).map(({ askingPrice }) => askingPrice)).toEqual([1000, 3000]);
+  });
+
+  test('other answers the second time duplicate nothing', async () => {
+    const phone = await startFilesPhone();
+    const sheet = 'Title,Cost,Qty,Date\nSock,10,2,3/11/2024';
+    await importCsv(phone, sheet, { dateOrder: 'dayFirst', costOf: 'lot' });
+    await importCsv(phone, sheet, { dateOrder: 'monthFirst', costOf: 'each' });
+    expect(stockOf(phone)).toHaveLength(2);
+  });
+
+  test('a sale with no fee gets the estimate at the seller’s own rate, and raises no reminder', async () => {
+    const phone = await startFilesPhone();
+    await phone.account.preferences.setOwnFee('ebay', { percent: 13.25, fixed: 30 });
+    await importCsv(
+      phone,
+      'Title,Listed on,Sold for,Sold date,Sold on\nHat,eBay/Depop,40,3/14/24,eBay\nCap,,9,3/14/24,Cash',
+    );
+    await settle();
+    expect(stockOf(phone)).toMatchObject([
+      { soldFee: 560, soldFeeIsEstimate: true },
+      { soldFee: 0, soldMarket: null },
+    ]);
+    expect(await phone.services.reminders.pending()).toEqual([]);
+  });
+
+  test('a preview saves nothing, and an import that fails part of the way can be finished', async () => {
+    const phone = await startFilesPhone();
+    const sheet = `Title,Cost\n${'Tee,2\n'.repeat(600)}`;
+    await previewCsv(phone, sheet);
+    expect(stockOf(phone)).toEqual([]);
+    let writes = 0;
+    phone.services.storage.failsWrite = () => ++writes === 2;
+    await expect(importCsv(phone, sheet)).rejects.toMatchObject({ code: 'NOT_SAVED' });
+    expect((await importCsv(phone, sheet)).fresh).toHaveLength(350);
+    expect(stockOf(phone)).toHaveLength(600);
+  });
+
+  test('a file over 20 MB is refused unread', async () => {
+    const { account } = await startFilesPhone();
+    const file = Object.assign(pickedFile(''), { size: 20 * 1024 * 1024 + 1 });
+    await expect(account.stockFiles.readCsv({ file })).rejects.toThrow('over 20 MB');
+    expect(file).toMatchObject({ longestRead: 0, closed: true });
+  });
+
+  test('letters that straddle two reads of the file stay whole', async () => {
+    const { items, problems } = await previewCsv(
+      await startFilesPhone(),
+      `Title\n${`${'服'.repeat(200)}\n`.repeat(700)}`,
+    );
+    expect([items.length, problems]).toEqual([700, []]);
+  });
+});
