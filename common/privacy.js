@@ -26,7 +26,7 @@ const PRIVACY_SECTIONS = [
   {
     heading: 'eBay and other marketplaces',
     paragraphs: [
-      "If you connect eBay, you sign in on eBay's own page and Flipwren never sees your eBay password. The server keeps eBay's access tokens encrypted, with your eBay user id, your shipping set-up and the ids of the listings you publish. Publishing sends that listing's text, price and photos, and your ZIP code, to eBay. Disconnecting removes the tokens.",
+      "If you connect eBay, you sign in on eBay's own page and Flipwren never sees your eBay password. The server keeps eBay's access tokens encrypted, with your eBay user name and id, your shipping set-up and links to the photos that eBay hosts for you. Getting a listing ready to publish sends its text, price and photos, and your ZIP code, to eBay. To tell you what has sold, the server reads your recent eBay orders, and keeps nothing about your buyers. Disconnecting removes all of this from the server.",
       'Flipwren connects to no other marketplace. When you open sold listings or a selling page, your browser goes to that site, with the search words if there are any.',
     ],
   },

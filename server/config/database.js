@@ -27,7 +27,16 @@ function rethrow(error) {
   });
 }
 
-const queryOn = (target) => (statement, values) => target.query(statement, values).catch(rethrow);
+const statementNames = new Map();
+
+/** A named statement is parsed and planned once for each connection, which is most of what ours cost. */
+function prepared(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement-${statementNames.size}`);
+  return { name: statementNames.get(text), text };
+}
+
+const queryOn = (target) => (statement, values) =>
+  target.query(values ? prepared(statement) : statement, values).catch(rethrow);
 
 /** Gives `{ query, transaction, close }`. Functions in queries/ take it, or a transaction's `tx`, first. */
 function openDatabase(databaseUrl, log) {

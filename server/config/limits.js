@@ -38,6 +38,7 @@ const LIMITS = {
     codesHourly: { points: 5, duration: HOUR },
     codesDaily: { points: 20, duration: DAY },
     wrongPasswords: { points: 10, duration: 15 * MINUTE },
+    wrongPasswordsByNetwork: { points: 100, duration: 15 * MINUTE },
     newAccounts: { points: 20, duration: DAY },
     ebayLookups: { points: 400, duration: DAY },
     ebayKeyLookups: { points: 60, duration: HOUR },

@@ -19,8 +19,8 @@ function accountRoutes(parts) {
   router.get('/', signedIn, (req, res) => sendData(res, { user: req.user }));
 
   router.put('/password', signedIn, readJson, validatePasswords, async (req, res) => {
-    const user = await setPassword(parts, { ...req.input, user: req.user, signInId: req.signInId });
-    sendData(res, { user });
+    const { input, user, signInId, ip } = req;
+    sendData(res, { user: await setPassword(parts, { ...input, user, signInId, ip }) });
   });
 
   router.post('/subscription', signedIn, readJson, validateReceipt, async (req, res) => {

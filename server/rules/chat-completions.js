@@ -78,13 +78,13 @@ function readCompletion(body, schema) {
     : { value: withBlanksAsNull(value, schema) };
 }
 
-function dialectChangeFor(error, sent) {
+/** A change that `dialect` already has is not offered again, so resending always ends. */
+function dialectChangeFor(error, dialect) {
   const words = JSON.stringify([error?.param, error?.code, error?.message]);
+  const isNamed = (param) => (error?.param ? error.param === param : words.includes(param));
+  const isNew = (change) => Object.entries(change).some(([key, value]) => dialect[key] !== value);
   return DIALECT_CHANGES.find(
-    ({ param, complaint }) =>
-      sent[param] !== undefined &&
-      (error?.param ? error.param === param : words.includes(param)) &&
-      complaint.test(words),
+    ({ param, complaint, change }) => isNamed(param) && complaint.test(words) && isNew(change),
   )?.change;
 }
 
@@ -92,12 +92,15 @@ function dialectChangeFor(error, sent) {
  * What to do about any other status: resend with a `change` of dialect, try again up to `retries` times, or fail.
  * `problem` is for the log. It never quotes the host, whose words may repeat the key or the photo.
  */
-function readRefusal(status, body, sent) {
+function readRefusal(status, body, dialect) {
   const advice = (problem, retries = 0) => ({ problem: `HTTP ${status}, ${problem}`, retries });
   if (body.includes('image input is not supported')) return advice('the model has no image projector');
   if (body.includes('exceed_context_size_error')) return advice("the model's context is too small");
   if (status === 400)
-    return { ...advice('the request was refused'), change: dialectChangeFor(parseJson(body)?.error, sent) };
+    return {
+      ...advice('the request was refused'),
+      change: dialectChangeFor(parseJson(body)?.error, dialect),
+    };
   if (status === 429 || status === 503) return advice('the host is busy', Infinity);
   if (status >= 500) return advice('the host has a fault', 1);
   return advice('check VISION_URL, VISION_MODEL and VISION_API_KEY');

@@ -34,12 +34,14 @@ function refusalOf({ kind, id }, user, { calls, freeCalls, running }, freeDailyC
 }
 
 /**
- * What a call that reached the model adds to the day. Fair use counts what the model answered, usably or not,
- * and what the caller abandoned. A free account's own cap counts failures too.
+ * What a finished call costs. Fair use counts what the model answered, usably or not, and what the caller
+ * abandoned. A free account's daily cap counts all that reached the model. Only success uses the free quota.
  */
-const dailyCountsOf = ({ isFree, answered, abandoned }) => ({
-  calls: Number(answered || abandoned),
-  freeCalls: Number(isFree),
+const chargesOf = ({ isFree, asked, answered, abandoned, succeeded }) => ({
+  calls: Number(answered || (asked && abandoned)),
+  freeCalls: Number(isFree && asked),
+  returnsToPool: isFree && !asked,
+  usesQuota: isFree && succeeded,
 });
 
-module.exports = { dailyLimit, refusalOf, dailyCountsOf };
+module.exports = { dailyLimit, refusalOf, chargesOf };

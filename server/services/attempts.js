@@ -7,6 +7,8 @@ const REFUSALS = {
   codesHourly: (wait) => `Too many codes were sent to this address. Use the latest, or try again in ${wait}.`,
   codesDaily: (wait) => `Too many codes were sent to this address today. Try again in ${wait}.`,
   wrongPasswords: (wait) => `Too many wrong passwords. Sign in with a code, or try again in ${wait}.`,
+  wrongPasswordsByNetwork: (wait) =>
+    `Too many wrong passwords came from this network. Sign in with a code, or try again in ${wait}.`,
   newAccounts: (wait) => `Too many accounts were made from this network. Try again in ${wait}.`,
   ebayLookups: (wait) => `You have looked up too many eBay categories today. Try again in ${wait}.`,
   ebayKeyLookups: (wait) => `Too many unknown signing keys came from this network. Try again in ${wait}.`,

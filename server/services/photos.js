@@ -5,7 +5,8 @@ const { LIMITS } = require('../config/limits');
 const { ApiError } = require('../rules/api-error');
 const { formatProblem } = require('../rules/photo-format');
 
-const JPEG_QUALITY = 85;
+// Optimised Huffman tables would take a third of a small photo's time, and change no pixel.
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 // sharp shares Node's four pool threads with DNS, so a backlog waits here and not in front of new connections.
 const inTurn = pLimit(4);
 
@@ -28,7 +29,7 @@ async function normalisePhoto(bytes, side) {
       sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.photoPixels })
         .resize(side, side, { fit: 'inside', withoutEnlargement: true })
         .flatten({ background: 'white' })
-        .jpeg({ quality: JPEG_QUALITY })
+        .jpeg(JPEG_OPTIONS)
         .toBuffer(),
     );
   } catch (error) {

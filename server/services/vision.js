@@ -1,4 +1,7 @@
 // The client for the vision model: photos and a JSON schema in, a validated object out, all within one deadline.
+const http = require('node:http');
+const https = require('node:https');
+const { text } = require('node:stream/consumers');
 const { setTimeout: pause } = require('node:timers/promises');
 const Ajv = require('ajv');
 const { ApiError, modelFailed } = require('../rules/api-error');
@@ -14,10 +17,21 @@ function waitBefore(retry, retryAfter) {
   return Number(retryAfter) > 0 ? Number(retryAfter) * 1000 : backoff;
 }
 
+/** Not fetch, which holds copies of the photo for as long as the model takes, and follows redirects. */
+function post(address, options, body) {
+  const client = address.protocol === 'https:' ? https : http;
+  const request = client
+    .request(address, { method: 'POST', ...options })
+    .end(Buffer.from(JSON.stringify(body)));
+  return new Promise((resolve, reject) => request.on('response', resolve).on('error', reject));
+}
+
 function createVisionClient({ url, model, apiKey, reasoningEffort, timeoutMs }) {
   // Ajv keeps each compiled schema by its identity, so callers pass constants.
   const ajv = new Ajv({ allowUnionTypes: true, removeAdditional: true });
+  const address = new URL(`${url}/chat/completions`);
   const headers = {
+    'User-Agent': 'Flipwren',
     'Content-Type': 'application/json',
     ...(apiKey && { Authorization: `Bearer ${apiKey}` }),
   };
@@ -25,16 +39,22 @@ function createVisionClient({ url, model, apiKey, reasoningEffort, timeoutMs }) 
 
   /** One exchange. Gives `{ completion }`, or advice in the form of `readRefusal`. */
   async function send(question, signal) {
-    const sent = requestBody({ model, reasoningEffort }, dialect, question);
+    const spoken = dialect;
     try {
-      const request = { method: 'POST', headers, body: JSON.stringify(sent), redirect: 'manual', signal };
-      const response = await fetch(`${url}/chat/completions`, request);
-      const body = await response.text();
-      if (response.ok) return { completion: body };
-      return { ...readRefusal(response.status, body, sent), retryAfter: response.headers.get('retry-after') };
+      const response = await post(
+        address,
+        { headers, signal },
+        requestBody({ model, reasoningEffort }, spoken, question),
+      );
+      const body = await text(response);
+      if (response.statusCode === 200) return { completion: body };
+      return {
+        ...readRefusal(response.statusCode, body, spoken),
+        retryAfter: response.headers['retry-after'],
+      };
     } catch (error) {
       signal.throwIfAborted();
-      return { problem: `no reply from VISION_URL (${error.cause?.code ?? error.message})`, retries: 1 };
+      return { problem: `no reply from VISION_URL (${error.code ?? error.message})`, retries: 1 };
     }
   }
 

@@ -5,7 +5,7 @@ const bcrypt = require('bcryptjs');
 const { savePasswordHash } = require('../queries/users');
 const { createPasswords } = require('../services/passwords');
 const { assertRefused, tablesHolding, tally } = require('./support/assertions');
-const { agentFor, atOnce, newEmail } = require('./support/client');
+const { agentFor, atOnce, fromNewNetwork, newEmail } = require('./support/client');
 const { startTestServer } = require('./support/harness');
 
 const PASSWORD = 'wren on a wire';
@@ -89,6 +89,14 @@ test('ten wrong tries block the password, but not a code, which then resets it',
   const { api } = await server.signIn({ email });
   await putPassword(api, { password: 'remembered now' }).expect(200);
   await logIn(email, 'remembered now').expect(200);
+});
+
+test('a network gets a hundred wrong tries, however many addresses it spreads them over', async () => {
+  const network = fromNewNetwork();
+  // Too long to be anyone's password, so it is refused without the slow comparison.
+  const guess = () => logIn(newEmail(), 'x'.repeat(73)).set(network);
+  for (let batch = 0; batch < 4; batch += 1) await atOnce(25, () => guess().expect(401));
+  assertRefused(await guess(), 'TOO_MANY_ATTEMPTS', /network/);
 });
 
 test('right tries are not counted', async () => {

@@ -3,7 +3,7 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 const fc = require('fast-check');
 const { appraisalQuestion } = require('../rules/appraisal-prompt');
-const { readCompletion, readRefusal } = require('../rules/chat-completions');
+const { readCompletion, readRefusal, USUAL_DIALECT } = require('../rules/chat-completions');
 const { tidyLine } = require('../rules/model-text');
 const { networkOf } = require('../rules/network');
 const { createUploadRoom } = require('../services/upload-room');
@@ -50,9 +50,7 @@ test('whatever a host sends is read as a value or a problem, and never throws', 
   forAll(reply, fc.constantFrom(400, 401, 429, 500), (body, status) => {
     const { value, problem } = readCompletion(body, APPRAISAL_SCHEMA);
     assert.notEqual(value === undefined, problem === undefined);
-    assert.ok(
-      readRefusal(status, body, { max_tokens: 1, temperature: 0 }).problem.startsWith(`HTTP ${status}`),
-    );
+    assert.ok(readRefusal(status, body, USUAL_DIALECT).problem.startsWith(`HTTP ${status}`));
   });
 });
 

@@ -1,43 +1,27 @@
 // The one way to call the model for a user: replay a finished id, or reserve a place, do the work and settle.
 // Reserving and settling are short transactions, and no connection is held between them.
 const { setTimeout: pause } = require('node:timers/promises');
-const metering = require('../queries/metering');
+const { addReservation, drawFromFreePool, readStanding, settleReservation } = require('../queries/metering');
 const { serverFull } = require('../rules/api-error');
-const { dailyCountsOf, dailyLimit, refusalOf } = require('../rules/metering');
-const { loadUser, withUserLock } = require('./users');
+const { chargesOf, dailyLimit, refusalOf } = require('../rules/metering');
+const { describeUser, withUserLock } = require('./users');
 
 const SETTLE_RETRY_MS = [100, 500, 1500];
 
-/** Gives `{ replay }` for a finished id and `{ reservation }` for a call that may start. */
+/** Gives `{ replay }` for a finished id, and `{ reservationId, isFree }` for a call that may start. */
 function reserve(parts, request) {
   const { limits, settings } = parts;
   return withUserLock(parts, request.userId, async (tx) => {
-    const user = await loadUser(parts, request.userId, tx);
-    const usage = await metering.readUsage(tx, request);
-    if (usage.answer) return { replay: { ...usage.answer, user } };
+    const { user, answer, usage } = await readStanding(tx, request);
+    if (answer) return { replay: { ...answer, user: describeUser(parts, user) } };
 
     const refusal = refusalOf(request, user, usage, limits.freeDailyCalls);
     if (refusal) throw refusal;
-    const call = { ...request, isFree: !user.isPro };
-    const place = await metering.addReservation(tx, call, limits.reservationMs);
+    const isFree = !user.isPro;
+    const reservationId = await addReservation(tx, { ...request, isFree }, limits.reservationMs);
     // Last, because every free account waits on the pool's row until this commits.
-    if (call.isFree && !(await metering.drawFromFreePool(tx, settings.freeCallsPerDay))) throw dailyLimit();
-    return { reservation: { ...call, ...place } };
-  });
-}
-
-/** Swaps the reservation for its charges, and gives the user. One that has lapsed gives null, uncharged. */
-function settle(parts, reservation, outcome) {
-  const { userId, isFree } = reservation;
-  return withUserLock(parts, userId, async (tx) => {
-    if (!(await metering.removeReservation(tx, reservation))) return null;
-    if (outcome.asked) await metering.addDailyUsage(tx, reservation, dailyCountsOf({ isFree, ...outcome }));
-    else if (isFree) await metering.returnToFreePool(tx, reservation);
-    if (outcome.answer) {
-      await metering.saveAnswer(tx, reservation, outcome.answer, parts.limits.answerSeconds);
-      if (isFree) await metering.chargeFreeQuota(tx, reservation);
-    }
-    return loadUser(parts, userId, tx);
+    if (isFree && !(await drawFromFreePool(tx, settings.freeCallsPerDay))) throw dailyLimit();
+    return { reservationId, isFree };
   });
 }
 
@@ -60,7 +44,7 @@ async function despiteOutage(step) {
  * none of the free quota, and counts toward nothing at all if it had not yet asked.
  */
 async function meteredCall(parts, { userId, kind, id, signal }, work) {
-  const { replay, reservation } = await reserve(parts, { userId, kind, id });
+  const { replay, reservationId, isFree } = await reserve(parts, { userId, kind, id });
   if (replay) return replay;
 
   const progress = { asked: false, answered: false };
@@ -70,8 +54,11 @@ async function meteredCall(parts, { userId, kind, id, signal }, work) {
     return parts.vision.ask({ ...question, signal, onAnswer: () => (progress.answered = true) });
   }
   function finish(answer) {
-    const outcome = { ...progress, abandoned: signal.aborted, answer };
-    return despiteOutage(() => settle(parts, reservation, outcome));
+    const charges = chargesOf({ ...progress, isFree, abandoned: signal.aborted, succeeded: answer !== null });
+    const outcome = { charges, answer, answerSeconds: parts.limits.answerSeconds };
+    return despiteOutage(() =>
+      withUserLock(parts, userId, (tx) => settleReservation(tx, reservationId, outcome)),
+    );
   }
 
   let answer;
@@ -83,7 +70,7 @@ async function meteredCall(parts, { userId, kind, id, signal }, work) {
   }
   const user = await finish(answer);
   if (!user) throw serverFull();
-  return { ...answer, user };
+  return { ...answer, user: describeUser(parts, user) };
 }
 
 module.exports = { meteredCall };

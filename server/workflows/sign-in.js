@@ -19,20 +19,28 @@ const fingerprintsOf = ({ secrets }, email, code) => ({
   codeFingerprint: secrets.fingerprint(email, code),
 });
 
+/** Counts a try under each of `{ rule: subject }` in turn, and gives the function that takes them all back. */
+async function spendTries({ attempts }, subjects) {
+  const tries = Object.entries(subjects);
+  for (const [rule, subject] of tries) await attempts.spend(rule, subject);
+  return () => Promise.all(tries.map(([rule, subject]) => attempts.refund(rule, subject)));
+}
+
 /** Never looks at the accounts, so neither the reply nor its timing tells whether one exists. */
 async function mailCode(parts, { email, ip }) {
-  const { attempts, db, limits, mailer } = parts;
-  const counters = Object.entries({ codesByNetwork: networkOf(ip), codesHourly: email, codesDaily: email });
-  for (const [name, subject] of counters) await attempts.spend(name, subject);
+  const { db, limits, mailer } = parts;
+  const refund = await spendTries(parts, {
+    codesByNetwork: networkOf(ip),
+    codesHourly: email,
+    codesDaily: email,
+  });
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   try {
     await mailer.sendCode({ to: email, code, minutes: limits.codeSeconds / 60 });
   } catch (error) {
     // Tries made while mail is down must not lock anyone out once it is back.
-    if (error.code === 'UNAVAILABLE') {
-      for (const [name, subject] of counters) await attempts.refund(name, subject);
-    }
+    if (error.code === 'UNAVAILABLE') await refund();
     throw error;
   }
   // Saved last, so that a failed mail leaves the previous code working.
@@ -61,18 +69,18 @@ async function signInByCode(parts, { email, code, ip }) {
 }
 
 /** The login that this password opens, or null. The try is counted first, and given back if it was right. */
-function tryPassword({ attempts, db, passwords }, email, password) {
-  return passwords.inTurn(async ({ matches }) => {
-    await attempts.spend('wrongPasswords', email);
-    const login = await findLogin(db, email);
+function tryPassword(parts, { email, password, ip }) {
+  return parts.passwords.inTurn(async ({ matches }) => {
+    const refund = await spendTries(parts, { wrongPasswords: email, wrongPasswordsByNetwork: networkOf(ip) });
+    const login = await findLogin(parts.db, email);
     if (!(await matches(password, login?.passwordHash))) return null;
-    await attempts.refund('wrongPasswords', email);
+    await refund();
     return login;
   });
 }
 
-async function signInByPassword(parts, { email, password }) {
-  const login = await tryPassword(parts, email, password);
+async function signInByPassword(parts, { email, password, ip }) {
+  const login = await tryPassword(parts, { email, password, ip });
   if (!login) throw wrongPassword();
   return parts.db.transaction(async (tx) => {
     // The password may have been changed, to shut someone out, while this one was being compared.
