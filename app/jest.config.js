@@ -10,6 +10,7 @@ const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/*.test.js'],
+  setupFiles: ['<rootDir>/test/support/nativeMocks.js'],
   transform: babelFor(platform),
 });
 

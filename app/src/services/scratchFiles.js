@@ -15,7 +15,7 @@ export function outgoingFile(name) {
   folder.create({ idempotent: true });
   folder
     .list()
-    .filter((file) => file.name === name || file.modificationTime < Date.now() - KEEP_SHARED_MS)
+    .filter((file) => file.name === name || file.lastModified < Date.now() - KEEP_SHARED_MS)
     .forEach(deleteIfThere);
   return new File(folder, name);
 }

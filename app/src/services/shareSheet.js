@@ -5,6 +5,9 @@ import { shareAsync } from 'expo-sharing';
 import { outgoingFile } from './scratchFiles';
 
 export const shareSheet = {
+  /** The `result` to ask of view-shot. */
+  imageForm: 'tmpfile',
+
   /** Both systems take the picture's type from the ending of `fileName`. */
   async shareImage(uri, fileName) {
     const named = outgoingFile(fileName);

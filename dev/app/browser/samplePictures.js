@@ -31,10 +31,16 @@ export const library = { chosen: libraryChoice.get, show: libraryChoice.set };
 async function filmScene() {
   const first = scene ?? (await loadScene(pictureUrl(camera.chosen())));
   scene ??= first;
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width: scene.width,
-    height: scene.height,
-  });
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d', { alpha: false });
+  function draw() {
+    const { width, height } = scene;
+    if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+    context.drawImage(scene, 0, 0);
+  }
+
+  // The stream opens with whatever is on the canvas.
+  draw();
   const stream = canvas.captureStream();
   const [track] = stream.getVideoTracks();
   // expo-camera mirrors any camera that doesn't say it faces away.
@@ -47,10 +53,7 @@ async function filmScene() {
     age = scene === drawn ? age + 1 : 0;
     drawn = scene;
     // A still picture needs few frames, and each one costs a browser with no GPU dearly.
-    if (age < EAGER_TICKS || age % TICKS_A_FRAME === 0) {
-      Object.assign(canvas, { width: scene.width, height: scene.height });
-      canvas.getContext('2d', { alpha: false }).drawImage(scene, 0, 0);
-    }
+    if (age < EAGER_TICKS || age % TICKS_A_FRAME === 0) draw();
     setTimeout(tick, TICK_MS);
   })();
   return stream;

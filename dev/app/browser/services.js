@@ -29,7 +29,10 @@ export const createBrowserServices = () => ({
   photoFolder,
   presence,
   reminders,
-  shareSheet: { shareImage: async (uri, fileName) => download(await blobAt(uri), fileName) },
+  shareSheet: {
+    imageForm: 'data-uri',
+    shareImage: async (uri, fileName) => download(await blobAt(uri), fileName),
+  },
   storage: wantsIndexedDb ? createIndexedStorage() : AsyncStorage,
   systemSettings: {
     open: async () =>
