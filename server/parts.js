@@ -26,7 +26,7 @@ function buildParts(settings, { log = console, limits = LIMITS, ...handedIn } = 
     uploadRoom: createUploadRoom({ maxUploads: limits.heldUploads, maxBytes: limits.heldUploadBytes }),
     mailer: createMailer(settings.mail),
     vision: createVisionClient({ ...settings.vision, timeoutMs: limits.modelCallMs }),
-    tagReader: createTagReader({ weightsFolder: settings.tagReaderWeights }),
+    tagReader: createTagReader({ weightsFolder: settings.tagReaderWeights, timeLimitMs: limits.modelCallMs }),
     ebay: settings.ebay && createEbayClient(settings.ebay),
     receipts: NO_RECEIPTS,
     ...handedIn,

@@ -1,29 +1,29 @@
-// Finds where a text names a brand, however it is cased, accented or punctuated. Text must be in Unicode form NFD.
+// Patterns for where a text names a brand, however it is cased or punctuated. They expect text without accents.
 const { KNOWN_BRANDS, WORD_BRANDS } = require('./known-brands');
-const { fold, isSmallPrint, wordList } = require('./tag-words');
+const { WORD_SIGN, fold, isSmallPrint, wordList } = require('./tag-words');
 
-const SIGN = '[\\p{L}\\p{N}]';
-const BETWEEN_WORDS = '(?:\\s+and\\s+|[^\\p{L}\\p{N}]{0,3})';
+const BETWEEN_WORDS = "(?:\\s+and\\s+|[\\s&+.,/'’_–-]{0,3})";
 // Words of a name that describe goods as well: a rejected Old Navy must not take "navy" with it.
 const DESCRIBES_GOODS = new Set(
   wordList(`BLACK WHITE BLUE NAVY GREEN BROWN GRAY GREY PINK GOLD SILVER STONE POLO JEANS DENIM SHIRT DRESS BOOT SPORT
     ATHLETIC OUTDOOR CLASSIC VINTAGE AMERICAN FRENCH FACE FREE UNDER TRUE HOUSE HOME KIDS BABY BRAND`),
 );
 
-const wordsOf = (name) =>
-  (
+function wordsOf(name) {
+  const words =
     fold(name)
       .replace(/['’]/g, '')
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  ).filter(isNotGlue);
-const isNotGlue = (word, _index, words) => words.length === 1 || !['THE', 'AND'].includes(word);
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words.filter((word) => words.length === 1 || !['THE', 'AND'].includes(word));
+}
 
 function shapeOf(spellings) {
-  const spelled = (word) => [...word].map((letter) => `${letter}\\p{M}*`).join("['’.-]?");
+  const spelled = (word) => [...word].join("['’.-]?");
   const any = spellings
     .filter((words) => words.length > 0)
     .map((words) => words.map(spelled).join(BETWEEN_WORDS));
-  return new RegExp(`(?<!${SIGN}['’]?)(?:${any.join('|') || '(?!)'})(?:['’]?s)?(?!${SIGN})[®™]?`, 'giu');
+  const ending = "(?:['’]?s|-(?:style|inspired|like))?";
+  return new RegExp(`(?<!${WORD_SIGN})(?:${any.join('|') || '(?!)'})${ending}(?!${WORD_SIGN})[®™]?`, 'gi');
 }
 
 const spellingsOf = (name) => [/^the\s/i.test(name) ? ['THE', ...wordsOf(name)] : [], wordsOf(name)];
@@ -46,6 +46,6 @@ const WORD_BRAND = new RegExp(
 );
 /** Any name at all, where the wording says that it is the maker's. */
 const ANNOUNCED_BRAND =
-  /\b(?:[Bb]rand(?::| is)|(?:[Mm]ade|[Dd]esigned) by) (?<name>\p{Lu}[\p{L}\p{M}'’-]*(?: (?:& )?\p{Lu}[\p{L}\p{M}'’-]*)*)/gu;
+  /\b(?:[Bb]rand(?::| is)|(?:[Mm]ade|[Dd]esigned) by) (?<name>[A-Z][\w'’-]*(?: (?:& )?[A-Z][\w'’-]*)*)/g;
 
 module.exports = { brandShape, brandOrPartShape, KNOWN_BRAND, WORD_BRAND, ANNOUNCED_BRAND };

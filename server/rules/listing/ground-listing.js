@@ -14,8 +14,10 @@ const NO_VALUE = /^(?:unknown|unbranded|none|null|n\/a|not visible|no (?:brand|s
 
 // These could hide a name from the scrubber.
 const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF\uFFFF]|(?<=\p{L})[\u200C\u200D]/gu;
+const STRAY_ACCENTS = /[\u0300-\u036F]/g;
 
-const oneLine = (text, limit = MAX_LINE) => tidyLine(text.replace(INVISIBLE, '').normalize(), limit);
+const oneLine = (text, limit = MAX_LINE) =>
+  tidyLine(text.replace(INVISIBLE, '').normalize().replace(STRAY_ACCENTS, ''), limit);
 
 const paragraphs = (text) =>
   text
@@ -69,7 +71,7 @@ function groundListing(answer, tag, flawPhotoCount) {
     priceMin: Math.min(answer.priceMin, answer.priceMax),
     priceMax: Math.max(answer.priceMin, answer.priceMax),
     // What is left of a cut style tag means nothing, so it goes whole.
-    styleTags: [...new Set(styleTags.filter((text) => text && scrub.keywords(text) === text))],
+    styleTags: [...new Set(styleTags.filter((text) => text && scrub.isCleanStyleTag(text)))],
     flaws,
     unexplainedFlawPhotos: flawPhotos.filter((index) => !flaws.some((flaw) => flaw.photo === index)),
     tagText: [...new Set(legibleText(tag.lines))],

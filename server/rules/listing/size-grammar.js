@@ -23,8 +23,13 @@ const FORMS = [
   [`${WAIST} ?W[ /X×*-]*${LEG} ?L`, jeans],
   [`${WAIST} ?[X×*] ?${LEG}`, jeans],
   [`W ?${WAIST}`, ([, waist]) => [waist]],
+  // Before a number, L is the length of a leg and M is a man's shoe.
+  [`L ?${LEG}`, () => []],
+  ['M ?(1?\\d(?:\\.5)?)(?![-/])', ([, number]) => [number]],
   ['(\\d\\d?) ?[-/] ?(\\d\\d?) ?M(?:ONTHS|OS)?', ([, from, to]) => [`${from}-${to}M`]],
   ['(\\d\\d?) ?(?:MONTHS|MOS)', ([, months]) => [`${months}M`]],
+  // S/M is one size, and neither S nor M. M/M is M in two languages.
+  ['(X{0,2}[SL]|M) ?[/-] ?(X{0,2}[SL]|M)', ([, ...ends]) => [[...new Set(ends)].join('/')]],
   ['([2-6]) ?X[ -]?(S(?:MALL)?|L(?:ARGE)?)', ([, count, word]) => [letterSize(Number(count), word[0])]],
   [
     '((?:(?:EXTRA|X)[ -]?){0,5})(S(?:MALL)?|L(?:ARGE)?)',
@@ -48,14 +53,7 @@ const FILLER = new RegExp(
     '1\\d\\d/\\d{2,3}[A-C]?',
   ].join('|')})`,
 );
-const LETTER_SIZE = /^(?:\d?X*[SL]|M)$/;
-
-/** "S/M" is one size, and neither S nor M. "S M L" is a chart, which says nothing about this item. */
-function joinLetterRange(sizes, text) {
-  const letters = new Set(sizes.filter(isPlainLetterSize).map(({ value }) => value));
-  if (letters.size < 2) return sizes;
-  return letters.size === 2 && /[/-]/.test(text) ? [{ ...sizes[0], value: [...letters].join('/') }] : [];
-}
+const LETTER_SIZE = /^(?:(?:(?:\d?X+)?[SL]|M)(?:\/|$))+$/;
 
 const isPlainLetterSize = ({ value, system }) => !system && LETTER_SIZE.test(value);
 
@@ -78,7 +76,7 @@ function sizesIn(text) {
     // "1 2" may be a widely spaced 12, and "3/4/19" is a date.
     if (/\d$/.test(match[0]) && /^[ /:,-]+\d\d?(?!\d)/.test(rest)) return [];
   }
-  return joinLetterRange(sizes, text);
+  return sizes;
 }
 
 const namesASystem = (text) => new RegExp(`^(?:(?:${SYSTEM}|SIZE)\\W*)+$`).test(fold(text));

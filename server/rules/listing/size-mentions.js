@@ -1,8 +1,10 @@
 // Finds where a text names a size, leaving alone the "small" of a small stain and the "8" of 8 inches.
 const { sizesIn } = require('./size-grammar');
+const { WORD_SIGN, fold } = require('./tag-words');
 
-const START = "(?<![\\p{L}\\p{N}$#&]|[\\p{L}\\p{N}]['’.-])";
-const END = '(?![\\p{L}\\p{N}\\p{M}&%"”]|[\'’.-][\\p{L}\\p{N}])';
+// A size stands apart from other letters and digits, and isn't half of a fraction such as 3/4.
+const START = `(?<!${WORD_SIGN}['’.-]?|[$#&]|\\b[1-7]/(?=[248] ))`;
+const END = `(?!['’.-]?${WORD_SIGN}|[&%"”]|(?<=\\b[1-7])/[248] )`;
 const NOT_A_MEASURE =
   '(?! ?(?:x ?\\d|(?:in(?! [a-z])|inch|inches|cm|mm|ft|oz|lbs?|ml|qt|buttons?|pockets?|pieces?|pairs?|holes?)\\b))';
 const NOT_AN_ADJECTIVE =
@@ -23,7 +25,7 @@ const VALUE = `(?:${SYSTEM} ?)?(?:${JEANS}|${LETTERS}(?:[/-](?:${LETTERS}|t?[pg]
 const CUE = '(?:(?:tagged|marked|labell?ed|fits like|fits)(?: as)?(?: an?)?(?: size)?|sized?(?: is)?|sz\\.?)';
 const WEARER = "(?<=\\b(?:(?:wo)?men|ladie|kid|boy|girl|youth|adult|unisex|petite)['’]?s?['’]? )";
 
-const shape = (source, flags = 'giu') => new RegExp(`${START}(?:${source})${END}${NOT_A_MEASURE}`, flags);
+const shape = (source, flags = 'gi') => new RegExp(`${START}(?:${source})${END}${NOT_A_MEASURE}`, flags);
 
 /** Wording that can only be a size. The group `name`, where there is one, is the size without its lead-in. */
 const SIZE_SHAPES = [
@@ -31,7 +33,7 @@ const SIZE_SHAPES = [
   shape(`${CUE}[ :-]*(?<name>${VALUE})`),
   shape(`${WEARER}${VALUE}${NOT_AN_ADJECTIVE}`),
   shape(`${JEANS}|${LETTERS}/${LETTERS}|[2-6]?x{1,5}[sl]|${EXTRA_WORD}${NOT_AN_ADJECTIVE}`),
-  shape(`${SYSTEM} ?${NUMBER}|(?<!\\d )[SML]|[2-5]T|[1-4]X|\\d\\d?P|[3-5]\\dR|W[2-5]\\d`, 'gu'),
+  shape(`${SYSTEM} ?${NUMBER}|(?<!\\d )[SML]|[2-5]T|[1-4]X|\\d\\d?P|[3-5]\\dR|W[2-5]\\d`, 'g'),
 ];
 
 /** A size word that ends a title or fills a style tag describes nothing, so it is a size. */
@@ -41,7 +43,7 @@ const CLOSING_SIZE_WORD = shape('(?:small|medium|large)$');
 function sizeShape(size) {
   const literal = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
   const values = sizesIn(size).map(({ value }) => value);
-  const spellings = [size.normalize('NFD'), ...values, ...values.flatMap((value) => SIZE_WORDS[value] ?? [])];
+  const spellings = [fold(size), ...values, ...values.flatMap((value) => SIZE_WORDS[value] ?? [])];
   const guarded = (text) => literal(text) + (/^(small|medium|large)$/i.test(text) ? NOT_AN_ADJECTIVE : '');
   return shape(spellings.map(guarded).join('|'));
 }

@@ -11,6 +11,13 @@ const linesBeside = (line, lines, reach) =>
     .filter((other) => gapAcross(line, other) < reach * line.height)
     .sort((a, b) => gapAcross(line, a) - gapAcross(line, b));
 
+/** The line and all that follow closely on either side of it, from left to right. */
+function rowOf(line, lines) {
+  const row = new Set([line]);
+  for (const member of row) linesBeside(member, lines, 1.5).forEach((other) => row.add(other));
+  return [...row].sort((a, b) => a.left - b.left);
+}
+
 function nearestStacked(line, lines, direction) {
   const away = (other) => direction * drop(line, other);
   return lines
@@ -23,4 +30,4 @@ const lineBelow = (line, lines) => nearestStacked(line, lines, 1);
 const lineBefore = (line, lines) => linesBeside(line, lines, 6).find((other) => other.left < line.left);
 const lineAfter = (line, lines) => linesBeside(line, lines, 6).find((other) => other.left > line.left);
 
-module.exports = { linesBeside, lineAbove, lineBelow, lineBefore, lineAfter };
+module.exports = { rowOf, lineAbove, lineBelow, lineBefore, lineAfter };

@@ -1,7 +1,12 @@
 // Compares text as a tag prints it, and tells the small print that every tag has from a name.
+
+// A letter or digit, for use in patterns. \p{L} takes milliseconds to compile each time it appears in one.
+const WORD_SIGN = '[A-Za-z0-9\\u00D8-\\u1FFF]';
+
 const wordList = (text) => text.trim().split(/\s+/);
 
-const fold = (text) => text.replace(/[®™©]/g, ' ').normalize('NFKD').replace(/\p{M}/gu, '').toUpperCase();
+const fold = (text) =>
+  text.replace(/[®™©]/g, ' ').normalize('NFKD').replace(/\p{M}/gu, '').normalize().toUpperCase();
 
 /** Letters and digits alone. OCR drops spaces freely, so they can't be part of a comparison. */
 const squash = (text) =>
@@ -46,4 +51,4 @@ function splitsIntoSmallPrint(letters) {
 /** True of "MADE IN PERU", "100%COTTON" and "RN 54023", and of text with no letters at all. */
 const isSmallPrint = (text) => splitsIntoSmallPrint(fold(text).replace(/\P{L}/gu, ''));
 
-module.exports = { wordList, fold, squash, isSmallPrint };
+module.exports = { WORD_SIGN, wordList, fold, squash, isSmallPrint };

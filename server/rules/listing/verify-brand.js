@@ -1,4 +1,5 @@
 // Decides whether a proposed brand is what the tag prints. No letter may differ: LIKE is one letter from NIKE.
+const { sizesIn } = require('./size-grammar');
 const { lineAbove, lineAfter, lineBefore, lineBelow } = require('./tag-layout');
 const { fold, isSmallPrint, squash } = require('./tag-words');
 
@@ -9,6 +10,9 @@ const BEFORE_NAME = '(?:THE|BY|WWW)?';
 const AFTER_NAME =
   `(?:COM?|INC|LTD|LLC|TM|BRAND|COMPANY|JEANS|DENIM|SPORT|SPORTSWEAR|COLLECTION|PETITES?|KIDS|WOM[AE]NS?
   |MENS|NEWYORK|LONDON|PARIS|MILANO|USA|(?:ESTD?|SINCE)\\d{4}|MADEIN[A-Z]+|RN\\d+)*`.replace(/\s/g, '');
+// Marks of care text that still show when the rest of it is misread, or is in words that aren't listed.
+const CARE_MARK =
+  /%|\d{5}|\bSTYLE ?#|\bMADE IN\b|\bWASH\b|BLEACH|TUMBLE|POLYESTER|VISCOSE|LAVER|SECHER|NETTOYER|DECORA[CT]ION/;
 const LEADS_TO_A_PLACE = /(MADEIN|FABRIQUE(EN|AU)|HECHOEN)$/;
 
 /** Every way to read on from a line, rightwards or downwards, since names are often stacked. */
@@ -33,7 +37,9 @@ function sitsInSmallPrint(line, lines) {
 /** The proposal when it fills one or more neighbouring lines of the tag, otherwise null. */
 function verifyBrand(proposal, lines) {
   const name = squash(fold(proposal ?? '').replace(/^\s*THE\s/, ''));
-  if (name.length < 2 || isSmallPrint(proposal) || /^\d?X+[SL]$/.test(name)) return null;
+  const isSomethingElse = () =>
+    isSmallPrint(proposal) || CARE_MARK.test(fold(proposal)) || sizesIn(proposal).length > 0;
+  if (name.length < 2 || isSomethingElse()) return null;
   const shape = new RegExp(`^${BEFORE_NAME}${name}${AFTER_NAME}$`);
   const startsName = (line) =>
     runsFrom(line, lines, MAX_NAME_LINES).some((run) => shape.test(squash(run))) &&

@@ -35,13 +35,10 @@ function areaAround(points) {
   return { left, top, width: Math.max(...xs) - left, height: Math.max(...ys) - top };
 }
 
-const union = (areas) =>
-  areaAround(
-    areas.flatMap((area) => [
-      { x: area.left, y: area.top },
-      { x: right(area), y: bottom(area) },
-    ]),
-  );
+const cornersOf = (area) =>
+  [area.left, right(area)].flatMap((x) => [area.top, bottom(area)].map((y) => ({ x, y })));
+
+const union = (areas) => areaAround(areas.flatMap(cornersOf));
 
 /** The area that a box on picture `from` covers once that picture is turned into `to`. */
 function areaAfterTurn(box, degrees, from, to) {
@@ -82,4 +79,4 @@ function joinRows(areas) {
   return rows;
 }
 
-module.exports = { slantOf, areaAround, areaAfterTurn, union, grow, covered, joinRows };
+module.exports = { slantOf, areaAround, areaAfterTurn, cornersOf, union, grow, covered, joinRows };

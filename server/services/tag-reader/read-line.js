@@ -7,8 +7,14 @@ const MAX_STRIP_WIDTH = 1200;
 const SHORT_LINE = 10;
 const CREDIBLE = 0.7;
 const UNANIMOUS = 0.9;
+// The OCR stays sure of itself well into a blur, where it takes 8 for S and 36 for 34.
+const CRISPNESS = { legible: 0.12, exact: 0.16 };
 
-const signsOf = (text) => text.toUpperCase().replace(/[^A-Z0-9]/g, '');
+const signsOf = (text) =>
+  text
+    .toUpperCase()
+    .replaceAll('×', 'X')
+    .replace(/[^A-Z0-9]/g, '');
 
 const cutStrip = (picture, area) =>
   cut(picture, area, Math.min(STRIP_HEIGHT / area.height, MAX_STRIP_WIDTH / area.width));
@@ -25,14 +31,9 @@ async function isUpsideDown(ocr, picture, areas) {
   return lead > 0;
 }
 
-/** A little roomier; wide enough to take in a letter that the box missed; tight enough to leave out a ring. */
-const otherFramings = (area) => [
-  grow(area, 0.25 * area.height, 0.1 * area.height),
-  grow(area, 0.8 * area.height, 0),
-  grow(area, -0.14 * Math.min(area.width, area.height)),
-];
-
-function settle(readings) {
+/** The `tight` reading may have lost the edges of letters, so it can support a result but not dispute one. */
+function settle(loose, tight) {
+  const readings = [...loose, tight];
   const agreeing = (reading) => readings.filter((other) => signsOf(other.text) === signsOf(reading.text));
   const support = (reading) => agreeing(reading).reduce((sum, other) => sum + other.confidence, 0);
   const ranked = readings
@@ -40,31 +41,43 @@ function settle(readings) {
     .sort((a, b) => support(b) - support(a) || b.confidence - a.confidence);
   const [best = readings[0]] = ranked;
   const allies = agreeing(best);
-  const disputed = ranked.some((reading) => !allies.includes(reading) && reading.confidence >= CREDIBLE);
+  const disputed = ranked.some(
+    (reading) => reading !== tight && !allies.includes(reading) && reading.confidence >= CREDIBLE,
+  );
   // S and X look the same in either case, which splits the score of a letter that is in no doubt.
   const onlyCaseInDoubt =
-    allies.length === readings.length && best.confidence >= CREDIBLE && /^[SX]+$/.test(signsOf(best.text));
+    loose.every((reading) => allies.includes(reading)) &&
+    best.confidence >= CREDIBLE &&
+    /^[SX]+$/.test(signsOf(best.text));
   return {
     text: best.text,
     confidence: Math.max(best.confidence, onlyCaseInDoubt ? UNANIMOUS : 0),
     exact: allies.length > 1 && !disputed,
-    readings,
   };
 }
 
 /**
  * A misread brand matches nothing, but one wrong or missed sign turns a size into another size. So a line is `exact`
- * only if it is in focus and, when short, reads the same however it is framed.
+ * only if it is in focus and, when short, reads the same however it is framed. A blur gives null.
  */
-async function readLine(ocr, picture, area) {
+async function readLine(ocr, picture, box) {
+  // The squarer a box, the less margin the detector leaves, and a lone letter gets none.
+  const area = grow(box, 0.18 * box.height * Math.min(1, box.height / box.width) ** 2);
   const strip = await cutStrip(picture, area);
+  const crispness = crispnessOf(strip);
+  if (!(crispness >= CRISPNESS.legible)) return null;
+  const inFocus = crispness >= CRISPNESS.exact;
   const first = await ocr.readStrip(strip);
-  const crisp = crispnessOf(strip);
-  if (signsOf(first.text).length > SHORT_LINE) return { ...first, exact: true, crisp };
-  const readings = [first];
-  for (const framing of otherFramings(area))
-    readings.push(await ocr.readStrip(await cutStrip(picture, framing)));
-  return { ...settle(readings), crisp };
+  if (signsOf(first.text).length > SHORT_LINE) return { ...first, exact: inFocus };
+
+  const read = async (framing) => ocr.readStrip(await cutStrip(picture, framing));
+  // Wide takes in a letter that the box missed, and tight leaves out a ring printed around a size.
+  const wide = await read(grow(area, 0.8 * box.height, 0));
+  const isPlainWord = /^[A-Z]{6,}$/.test(signsOf(first.text)) && first.confidence >= UNANIMOUS;
+  if (isPlainWord && signsOf(wide.text) === signsOf(first.text)) return { ...first, exact: inFocus };
+  const roomy = await read(grow(area, 0.25 * box.height, 0.1 * box.height));
+  const line = settle([first, wide, roomy], await read(grow(box, -0.14 * Math.min(box.width, box.height))));
+  return { ...line, exact: line.exact && inFocus };
 }
 
 module.exports = { isUpsideDown, readLine };

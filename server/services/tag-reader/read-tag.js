@@ -1,5 +1,14 @@
 // Reads one tag photo: finds the print, turns it upright, looks closer, and reads each line.
-const { areaAfterTurn, areaAround, covered, grow, joinRows, slantOf, union } = require('./geometry');
+const {
+  areaAfterTurn,
+  areaAround,
+  cornersOf,
+  covered,
+  grow,
+  joinRows,
+  slantOf,
+  union,
+} = require('./geometry');
 const { clip, cut, decode, turn, wholeOf } = require('./pictures');
 const { isUpsideDown, readLine } = require('./read-line');
 
@@ -17,13 +26,11 @@ async function findBoxes(ocr, picture, area, side) {
   return boxes.map((box) => box.map(({ x, y }) => ({ x: area.left + x / scale, y: area.top + y / scale })));
 }
 
-async function setUpright(ocr, photo) {
-  const boxes = await findBoxes(ocr, photo, wholeOf(photo), SURVEY_SIDE);
+async function setUpright(ocr, photo, boxes, slant) {
   const turnedBy = async (degrees) => {
     const picture = await turn(photo, degrees);
-    return { picture, areas: boxes.map((box) => areaAfterTurn(box, degrees, photo, picture)) };
+    return { picture, degrees, areas: boxes.map((box) => areaAfterTurn(box, degrees, photo, picture)) };
   };
-  const slant = slantOf(boxes) ?? 0;
   const level = await turnedBy(-slant);
   return (await isUpsideDown(ocr, level.picture, level.areas)) ? turnedBy(180 - slant) : level;
 }
@@ -42,16 +49,36 @@ async function findLines(ocr, { picture, areas }) {
   return joinRows(lines);
 }
 
-/** The lines of print, from the top of the upright tag down. */
-async function readTag(ocr, photo) {
-  const upright = await setUpright(ocr, await decode(photo));
+/** At the photo's edge, an L may be the end of an XL. */
+function isClearOfEdge(area, { picture, degrees }, photo) {
+  const onPhoto = areaAfterTurn(cornersOf(grow(area, 0.5 * area.height, 0)), -degrees, picture, photo);
+  return covered(onPhoto, wholeOf(photo)) > 0.99;
+}
+
+async function readLines(ocr, photo) {
+  const boxes = await findBoxes(ocr, photo, wholeOf(photo), SURVEY_SIDE);
+  const upright = await setUpright(ocr, photo, boxes, slantOf(boxes) ?? 0);
   const areas = await findLines(ocr, upright);
   const lines = [];
   for (const area of areas.sort((a, b) => b.height - a.height).slice(0, MAX_LINES)) {
     const line = await readLine(ocr, upright.picture, area);
-    if (line.text) lines.push({ ...line, ...clip(upright.picture, area) });
+    if (!line?.text) continue;
+    const exact = line.exact && isClearOfEdge(area, upright, photo);
+    lines.push({ ...line, exact, ...clip(upright.picture, area) });
   }
   return lines.sort((a, b) => middleOf(a) - middleOf(b));
+}
+
+const hasAWord = (lines) => lines.some((line) => line.confidence >= 0.85 && /[a-z]{3}/i.test(line.text));
+
+/** The lines of print, from the top of the upright tag down. */
+async function readTag(ocr, jpeg) {
+  const photo = await decode(jpeg);
+  const lines = await readLines(ocr, photo);
+  if (hasAWord(lines)) return lines;
+  // A stack of short words lying sideways looks like one level line.
+  const sideways = await readLines(ocr, await turn(photo, 90));
+  return hasAWord(sideways) ? sideways : lines;
 }
 
 module.exports = { readTag };
