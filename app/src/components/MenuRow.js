@@ -27,7 +27,7 @@ export default function MenuRow({
           {title}
         </Txt>
         {detail ? (
-          <Txt variant="small" tone="muted" numberOfLines={2}>
+          <Txt variant="small" tone="muted">
             {detail}
           </Txt>
         ) : null}

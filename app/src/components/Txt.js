@@ -1,4 +1,5 @@
 // Text in one of the theme's styles. `tone` names a theme colour.
+// It grows with the phone's text size unless it is `fixedSize`, for a place that can't grow with it.
 import { StyleSheet, Text } from 'react-native';
 import { Colors, FontSize } from '../constants/theme';
 
@@ -6,10 +7,12 @@ import { Colors, FontSize } from '../constants/theme';
 const DISPLAY_VARIANTS = ['hero', 'display'];
 const LONGEST_HERO = '$1,000.00'.length;
 
-export default function Txt({ variant = 'body', tone = 'text', bold, center, style, ...props }) {
+export default function Txt({ variant = 'body', tone = 'text', bold, center, fixedSize, style, ...props }) {
   const fitted = variant === 'hero' && props.children?.length > LONGEST_HERO ? 'display' : variant;
   return (
     <Text
+      allowFontScaling={!fixedSize}
+      testID={fixedSize ? 'fixed-size' : undefined}
       maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.1 : 2}
       style={[styles[fitted], { color: Colors[tone] }, bold && styles.bold, center && styles.center, style]}
       {...props}

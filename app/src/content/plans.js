@@ -4,9 +4,9 @@ import { DAILY_CALLS, FREE_CHECKS, FREE_LISTINGS } from '@flipwren/common/limits
 import { counted, dollars, fullDate } from '../services/formats';
 
 export const PRO_BENEFITS = [
-  { icon: 'pricetags-outline', text: 'Price checks without the free limit' },
-  { icon: 'scan-outline', text: 'Scan mode: check a whole rack without waiting' },
-  { icon: 'create-outline', text: 'A written listing for every item' },
+  { icon: 'pricetags-outline', text: 'Check every find' },
+  { icon: 'scan-outline', text: 'Scan a whole rack at once' },
+  { icon: 'create-outline', text: 'Get every listing written' },
 ];
 
 export const FAIR_USE = `Fair use: Pro is for your own reselling, up to ${DAILY_CALLS} checks and listings a day.`;

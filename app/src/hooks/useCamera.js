@@ -43,6 +43,8 @@ export default function useCamera() {
 
   const viewProps = {
     ref: view,
+    // A sixth of the sensor's pixels to encode and shrink, and still more than a check sends.
+    pictureSize: '1920x1080',
     enableTorch: torch,
     onCameraReady: () => setState((before) => (before === 'broken' ? before : 'ready')),
     onMountError: () => setState('broken'),

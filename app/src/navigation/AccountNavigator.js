@@ -22,7 +22,7 @@ import RecentScreen from '../screens/RecentScreen';
 import ScanResultsScreen from '../screens/ScanResultsScreen';
 import SoldScreen from '../screens/SoldScreen';
 import VerdictScreen from '../screens/VerdictScreen';
-import { HEADER_OPTIONS } from './options';
+import { stackOptions } from './options';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -58,7 +58,7 @@ export default function AccountNavigator() {
   if (!onboarded) return <OnboardingScreen />;
 
   return (
-    <Stack.Navigator screenOptions={HEADER_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
       {DETAIL_SCREENS.map(([name, component, title]) => (
         <Stack.Screen key={name} name={name} component={component} options={{ title }} />
@@ -69,7 +69,6 @@ export default function AccountNavigator() {
         options={{
           title: 'Flipwren Pro',
           presentation: 'modal',
-          headerBackVisible: false,
           headerLeft: () => null,
         }}
       />

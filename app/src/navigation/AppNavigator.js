@@ -7,7 +7,7 @@ import useSession from '../hooks/useSession';
 import PrivacyNoticeScreen from '../screens/PrivacyNoticeScreen';
 import SignInScreen from '../screens/SignInScreen';
 import AccountNavigator from './AccountNavigator';
-import { HEADER_OPTIONS, NAVIGATION_THEME } from './options';
+import { NAVIGATION_THEME, stackOptions } from './options';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,7 +22,7 @@ export default function AppNavigator() {
           <AccountNavigator />
         </AccountContext>
       ) : (
-        <Stack.Navigator screenOptions={HEADER_OPTIONS}>
+        <Stack.Navigator screenOptions={stackOptions}>
           <Stack.Screen
             name="SignIn"
             component={SignInScreen}

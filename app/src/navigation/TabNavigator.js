@@ -4,6 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { Colors, FontSize, Size } from '../constants/theme';
+import useEbayNews from '../hooks/useEbayNews';
 import useReminderTaps from '../hooks/useReminderTaps';
 import useSetAsideReport from '../hooks/useSetAsideReport';
 import CheckScreen from '../screens/CheckScreen';
@@ -23,6 +24,7 @@ const TABS = [
 
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
+  const newSales = useEbayNews();
   useReminderTaps();
   useSetAsideReport();
 
@@ -33,6 +35,7 @@ export default function TabNavigator() {
         tabBarInactiveTintColor: Colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
+        headerTitleAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: Size.tabBar + insets.bottom },
       }}
@@ -45,6 +48,7 @@ export default function TabNavigator() {
           options={{
             headerShown: name !== 'Check',
             tabBarAccessibilityLabel: name,
+            tabBarBadge: name === 'Inventory' && newSales > 0 ? newSales : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size="lg" tone={focused ? 'accent' : 'muted'} />
             ),
@@ -56,5 +60,5 @@ export default function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: FontSize.sm - 1, fontWeight: '700' },
+  label: { fontSize: FontSize.xs, fontWeight: '700' },
 });

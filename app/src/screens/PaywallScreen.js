@@ -2,22 +2,14 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import PlanCard from '../components/account/PlanCard';
+import ProCard from '../components/account/ProCard';
 import Button from '../components/Button';
 import Column from '../components/Column';
-import Icon from '../components/Icon';
 import Loading from '../components/Loading';
 import Notice from '../components/Notice';
-import Row from '../components/Row';
 import Screen from '../components/Screen';
 import Txt from '../components/Txt';
-import {
-  chargeTerms,
-  FAIR_USE,
-  NOTHING_TO_RESTORE,
-  PRO_BENEFITS,
-  purchaseTitle,
-  standingOf,
-} from '../content/plans';
+import { chargeTerms, FAIR_USE, NOTHING_TO_RESTORE, purchaseTitle, standingOf } from '../content/plans';
 import useAccount from '../hooks/useAccount';
 import useAction from '../hooks/useAction';
 import useHeaderAction from '../hooks/useHeaderAction';
@@ -98,21 +90,15 @@ export default function PaywallScreen({ navigation, route }) {
 
   return (
     <Screen footer={footer}>
-      <Txt variant="title">
-        {user.isPro ? 'You’re on Pro' : (HEADLINES[route.params?.reason] ?? 'Check every find')}
-      </Txt>
-      {PRO_BENEFITS.map(({ icon, text }) => (
-        <Row key={icon} gap="snug">
-          <Icon name={icon} size="lg" tone="accent" />
-          <Column grow>
-            <Txt>{text}</Txt>
-          </Column>
-        </Row>
-      ))}
-      <Txt variant="small" tone="muted">
+      <ProCard
+        headline={
+          user.isPro ? 'You’re on Pro' : (HEADLINES[route.params?.reason] ?? 'Source faster with Pro')
+        }
+      />
+      {offer()}
+      <Txt variant="small" tone="muted" center>
         {FAIR_USE}
       </Txt>
-      {offer()}
     </Screen>
   );
 }

@@ -4,6 +4,8 @@ import { UserError } from '../utils/errors';
 
 const isRunning = (status) => status.state === 'trial' || status.state === 'active';
 
+const yearlyFirst = (plans) => [...plans].sort((a, b) => (b.period === 'year') - (a.period === 'year'));
+
 export function createSubscription(account) {
   const { billing } = account.services;
   const store = createStore(() => ({ status: null }));
@@ -62,7 +64,7 @@ export function createSubscription(account) {
   }
 
   const getPlans = () =>
-    explained(billing.getPlans(), 'The plans couldn’t be loaded. Check your connection.');
+    explained(billing.getPlans().then(yearlyFirst), 'The plans couldn’t be loaded. Check your connection.');
 
   return { store, start, getPlans, purchase, restore };
 }

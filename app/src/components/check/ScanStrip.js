@@ -25,7 +25,7 @@ function Thumbnail({ check }) {
         tone="onDark"
         bold
         center
-        allowFontScaling={false}
+        fixedSize
         style={[styles.word, { backgroundColor: Colors[tone] }]}
       >
         {word}

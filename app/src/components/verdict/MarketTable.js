@@ -26,7 +26,7 @@ function MarketRow({ row, isBest }) {
           {row.refusal ?? 'No estimate'}
         </Txt>
       ) : (
-        <Row wrap gap="xs" style={styles.amounts}>
+        <Row wrap style={styles.amounts}>
           <Txt role="cell" variant="small" style={styles.amount}>
             {shortDollars(row.price)}
           </Txt>
@@ -52,7 +52,7 @@ export default function MarketTable({ rows, otherRows, best }) {
   return (
     <Card flush style={styles.card}>
       <Divided role="table" aria-label="Your marketplaces">
-        <Row role="row" gap="xs" style={styles.row}>
+        <Row role="row" style={styles.row}>
           {HEADINGS.map(([heading, style]) => (
             <Txt
               key={heading}
@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: Spacing.snug - Spacing.xxs },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: Size.thumb + Spacing.sm },
   amounts: { justifyContent: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
-  amount: { minWidth: Size.target + Spacing.xs, textAlign: 'right' },
-  last: { minWidth: Size.thumb, textAlign: 'right' },
+  amount: { minWidth: Size.target, textAlign: 'right' },
+  last: { minWidth: Size.mainButton, textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 // A word on a price tag. `height` sets the size of every part, so the story image can draw it larger.
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/theme';
+import Txt from '../Txt';
 
 export default function PriceTag({ word, tone, height }) {
   const backgroundColor = Colors[tone];
@@ -36,9 +37,9 @@ export default function PriceTag({ word, tone, height }) {
           },
         ]}
       >
-        <Text allowFontScaling={false} style={[styles.word, { fontSize: height * 0.62 }]}>
+        <Txt fixedSize tone="onDark" style={[styles.word, { fontSize: height * 0.62 }]}>
           {word}
-        </Text>
+        </Txt>
       </View>
       <View style={[styles.hole, centred(hole, height * 0.27), { borderRadius: hole }]} />
     </View>
@@ -49,6 +50,6 @@ const styles = StyleSheet.create({
   tag: { alignSelf: 'flex-start', flexDirection: 'row' },
   point: { transform: [{ rotate: '45deg' }] },
   body: { justifyContent: 'center' },
-  word: { color: Colors.onDark, fontWeight: '800' },
+  word: { fontWeight: '800' },
   hole: { backgroundColor: Colors.surface },
 });

@@ -1,17 +1,16 @@
 // The story image's layout, measured in the image's own pixels. `photo` is the props of its Image.
-import { Image, PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { Colors } from '../../constants/theme';
 import { dollars, signedDollars } from '../../services/formats';
 import { nameOf } from '../../utils/checks';
+import Txt from '../Txt';
 import PriceTag from './PriceTag';
 
 export const STORY_WIDTH = 1080;
 export const STORY_HEIGHT = 1920;
 const px = (pixels) => pixels / PixelRatio.get();
 
-const Words = ({ style, ...props }) => (
-  <Text allowFontScaling={false} style={[styles.words, style]} {...props} />
-);
+const Words = (props) => <Txt fixedSize bold tone="onDark" {...props} />;
 
 export default function StoryCard({ ref, check, status: { judgement, word, tone }, photo }) {
   return (
@@ -48,7 +47,6 @@ const styles = StyleSheet.create({
     marginLeft: px(-24),
     transform: [{ rotate: '-5deg' }],
   },
-  words: { color: Colors.onDark, fontWeight: '700' },
   name: { marginTop: px(70), fontSize: px(58) },
   profit: { fontSize: px(124), fontWeight: '800' },
   note: { fontSize: px(42), fontWeight: '400' },

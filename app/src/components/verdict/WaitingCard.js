@@ -30,7 +30,7 @@ export default function WaitingCard({ check, running, onOwnPrice }) {
   const seePro = { title: 'See Pro', onPress: () => navigation.navigate('Paywall', { reason: 'checks' }) };
 
   return (
-    <Card>
+    <Column gap="snug">
       {check.failure ? (
         <>
           <Notice
@@ -42,12 +42,14 @@ export default function WaitingCard({ check, running, onOwnPrice }) {
         </>
       ) : null}
       {!check.failure && running ? (
-        <Row gap="snug">
-          <ActivityIndicator aria-hidden color={Colors.accent} />
-          <Column grow>
-            <Txt>Working out what this sells for…</Txt>
-          </Column>
-        </Row>
+        <Card>
+          <Row gap="snug">
+            <ActivityIndicator aria-hidden color={Colors.accent} />
+            <Column grow>
+              <Txt>Working out what this sells for…</Txt>
+            </Column>
+          </Row>
+        </Card>
       ) : null}
       {!check.failure && !running ? (
         <Notice tone="warning" icon="time-outline" text={whyQueued(online, holdUp)} />
@@ -60,6 +62,6 @@ export default function WaitingCard({ check, running, onOwnPrice }) {
           <Button small variant="outline" title="Enter my own price" onPress={onOwnPrice} />
         </>
       )}
-    </Card>
+    </Column>
   );
 }
