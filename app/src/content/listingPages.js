@@ -1,8 +1,6 @@
 // Where a seller goes to take a listing down. Where the address of the seller's own listings depends on their
 // user name, or isn't known, the link opens the marketplace itself.
-import { isPublishedByApp } from '../utils/postings';
-
-const PAGES = {
+export const LISTING_PAGES = {
   ebay: 'https://www.ebay.com/sh/lst/active',
   poshmark: 'https://poshmark.com/',
   mercari: 'https://www.mercari.com/mypage/listings/active/',
@@ -15,8 +13,3 @@ const PAGES = {
   grailed: 'https://www.grailed.com/',
   etsy: 'https://www.etsy.com/your/shops/me/tools/listings',
 };
-
-export const pageOf = (posting) =>
-  isPublishedByApp(posting)
-    ? `https://www.ebay.com/itm/${encodeURIComponent(posting.externalId)}`
-    : PAGES[posting.market];

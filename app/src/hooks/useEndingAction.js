@@ -18,7 +18,7 @@ export default function useEndingAction(work) {
       const reconnect = { title: 'Reconnect eBay', value: () => navigation.navigate('EbaySettings') };
       const next = await choose({
         title: 'The eBay listing wasn’t ended',
-        message: error.message,
+        message: `Buyers may still see it. ${error.message}`,
         choices: [
           ...(error.cause.code === 'EBAY_RECONNECT' ? [reconnect] : []),
           {

@@ -37,7 +37,7 @@ function ItemDetail({ item }) {
         grow
         variant={isDraft ? 'primary' : 'outline'}
         title="Edit listing"
-        onPress={() => navigation.navigate('Listing', params)}
+        onPress={() => navigation.navigate('Listing', params, { pop: true })}
       />
       {item.soldAt ? (
         <Button grow title="View sale" onPress={viewSale} />

@@ -34,15 +34,23 @@ export function createSales(account) {
   const setSaleCosts = (itemId, { shipping, other }) =>
     updateSale(itemId, () => ({ soldShipping: shipping, soldOtherCosts: other }));
 
-  const undoSale = (itemId, how) => update(itemId, (item) => withoutSale(item, how));
+  async function undoSale(itemId, how) {
+    const item = await update(itemId, (sold) => withoutSale(sold, how));
+    // eBay has the last word on a listing that the app published. Offline, the seller's word stands.
+    const isUnconfirmed = (posting) => isPublishedByApp(posting) && posting.removed && !posting.endedOnEbay;
+    if (item?.postings.some(isUnconfirmed)) account.ebay.readListing(itemId).catch(() => {});
+  }
 
   /** A listing that the app published is let go only once eBay has ended it, or the seller says it has. */
   async function endPublishedListing(itemId, { alreadyEnded } = {}) {
     await records.allLoaded;
     const item = records.get('items', itemId);
-    if (alreadyEnded || !item || !openPostings(item).some(isPublishedByApp)) return;
+    // A publish whose reply was lost may be live without a posting to show for it.
+    const mayBeUp =
+      item && (openPostings(item).some(isPublishedByApp) || records.settings().ebayInDoubt?.includes(itemId));
+    if (alreadyEnded || !mayBeUp) return;
     await account.ebay.endListing(itemId).catch((cause) => {
-      if (['SIGNED_OUT', 'NOT_SAVED'].includes(cause.code)) throw cause;
+      if (['SIGNED_OUT', 'NOT_SAVED'].includes(cause.code) || cause.field === 'sold') throw cause;
       throw new UserError(messageFor(cause), { code: 'STILL_ON_EBAY', cause });
     });
   }

@@ -1,5 +1,6 @@
 // Where an item is listed, and which of those listings a sale leaves to take down.
 import { marketById } from '@flipwren/common/markets';
+import { inWords } from './wording.js';
 
 /** The listings that a buyer can still find. The one on the marketplace where it sold ended with the sale. */
 export const openPostings = (item) =>
@@ -20,8 +21,4 @@ export const listedSince = (item) =>
     .map((posting) => posting.postedAt)
     .sort()[0];
 
-/** "eBay", "eBay and Depop", "eBay, Depop and Etsy". */
-export function marketNames(postings) {
-  const names = postings.map((posting) => marketById(posting.market).name);
-  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');
-}
+export const marketNames = (postings) => inWords(postings.map(({ market }) => marketById(market).name));

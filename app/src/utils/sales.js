@@ -1,5 +1,5 @@
 // Recording and undoing a sale, and what it made. A sale keeps its own fee, so a new rate leaves it alone.
-import { openPostings } from './postings.js';
+import { isPublishedByApp, openPostings } from './postings.js';
 import { feeFor } from './profit.js';
 
 const NO_SALE = {
@@ -61,6 +61,8 @@ export function obviousMarket(item, settings) {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
-/** Whether undoing this sale as a slip would bring back a listing that undoing it as a return would not. */
-export const mayBeStillListedWhereSold = (item) =>
-  item.postings.some((posting) => posting.market === item.soldMarket && !posting.removed);
+/** Whether the listing where it "sold" could still be up. An order read from eBay rules that out. */
+export function mayBeStillListedWhereSold(item) {
+  const posting = item.postings.find(({ market, removed }) => market === item.soldMarket && !removed);
+  return Boolean(posting) && !(isPublishedByApp(posting) && item.ebay?.saleOrderId);
+}

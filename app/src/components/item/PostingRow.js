@@ -1,5 +1,6 @@
 // One marketplace that an unsold item is on, with the button that deletes that posting.
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { marketById } from '@flipwren/common/markets';
 import { Colors, Size, Spacing } from '../../constants/theme';
 import useAccount from '../../hooks/useAccount';
@@ -8,6 +9,7 @@ import useEndingAction from '../../hooks/useEndingAction';
 import usePrompts from '../../hooks/usePrompts';
 import { daysAgo } from '../../services/stockFormats';
 import { isPublishedByApp, openPostings } from '../../utils/postings';
+import Button from '../Button';
 import Column from '../Column';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -31,6 +33,7 @@ function questionFor(item, posting, name) {
 
 export default function PostingRow({ item, posting }) {
   const { sales } = useAccount();
+  const navigation = useNavigation();
   const { confirm } = usePrompts();
   const { name } = marketById(posting.market);
   const remove = useEndingAction((options) => sales.deletePosting(item.id, posting.market, options));
@@ -46,7 +49,16 @@ export default function PostingRow({ item, posting }) {
           Listed {daysAgo(posting.postedAt)}
         </Txt>
       </Column>
-      <OpenListing posting={posting} />
+      {isPublishedByApp(posting) ? (
+        <Button
+          variant="link"
+          title="Edit"
+          label="Edit the eBay listing"
+          onPress={() => navigation.navigate('EbayPublish', { itemId: item.id })}
+        />
+      ) : (
+        <OpenListing posting={posting} />
+      )}
       {remove.busy ? (
         <ActivityIndicator aria-label="Deleting" color={Colors.accent} style={styles.spinner} />
       ) : (

@@ -17,10 +17,7 @@ export default function TakeDownRow({ item, posting }) {
   const tick = useEndingAction((options, removed) =>
     sales.setRemoved(item.id, posting.market, removed, options),
   );
-  const published = isPublishedByApp(posting);
-  // Unticking can't put an ended listing back up.
-  const endedByApp = published && posting.removed && !posting.tickedByHand;
-  const shortcut = published ? (
+  const shortcut = isPublishedByApp(posting) ? (
     <Button
       variant="link"
       title="End listing"
@@ -42,7 +39,8 @@ export default function TakeDownRow({ item, posting }) {
         text="Removed"
         label={`Removed from ${name}`}
         checked={Boolean(posting.removed)}
-        disabled={endedByApp}
+        // Unticking can't put an ended listing back up.
+        disabled={posting.endedOnEbay}
         onChange={tick.run}
         style={styles.tick}
       />

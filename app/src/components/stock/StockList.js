@@ -11,6 +11,7 @@ import usePrompts from '../../hooks/usePrompts';
 import { plainNumber } from '../../services/stockFormats';
 import { USUAL_ORDER } from '../../utils/stockOrder';
 import Column from '../Column';
+import EbayNews from '../ebay/EbayNews';
 import Screen from '../Screen';
 import Segments from '../Segments';
 import NothingHere from './NothingHere';
@@ -27,6 +28,7 @@ export default function StockList({ items, view }) {
   const { ebay, sales } = useAccount();
   const { toast } = usePrompts();
   const online = useOnline();
+  const { news, signInEnded } = useStore(ebay.store);
   const waiting = useStore(sales.store, (takeDowns) => takeDowns.waiting);
   const { state, order, market, stillListed, query, found } = view;
 
@@ -45,6 +47,7 @@ export default function StockList({ items, view }) {
   ]);
   const showsFigures = state === 'sold' && !view.narrowed;
   const heading = [
+    (news.length > 0 || signInEnded) && <EbayNews key="ebay" news={news} signInEnded={signInEnded} />,
     (market || stillListed || order !== USUAL_ORDER) && <StockFilters key="filters" view={view} />,
     waiting.length > 0 && !stillListed && (
       <TakeDownBanner
