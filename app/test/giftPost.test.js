@@ -15,8 +15,9 @@ test('an item becomes a give, with its flaws and none of its sales talk', () => 
   });
   expect(postFor({ ...giftFrom(item), pickup: 'Porch, near the library' }).split('\n\n')).toEqual([
     'GIVE: Suede Jacket',
-    'Hi neighbors! I’d love to pass this on to someone who can use it. Brown, with a 2.5 in collar. Fully lined. ' +
-      'The size is M. It’s in good condition. Please note: Small stain (left cuff).',
+    'Hi neighbors! I’d love to pass this on to someone who can use it.',
+    'Brown, with a 2.5 in collar. Fully lined. The size is M. It’s in good condition.\n' +
+      'Please note: Small stain (left cuff).',
     'Pickup: Porch, near the library.',
     expect.stringContaining('simmer for a day'),
   ]);
@@ -36,6 +37,13 @@ test.each(['Worth 40 bucks.', 'It was 40$ new.', 'Cost me 40 dollars', 'It was $
   '%j is left out',
   (details) => {
     expect(postFor({ details })).toBe(postFor({}));
+  },
+);
+
+test.each(['Fisher-Price 3-in-1 chair', '12 shipping boxes', 'Price sticker on the lid'])(
+  '%j is no talk of money',
+  (text) => {
+    expect(postFor({ name: text, details: text }).split(text)).toHaveLength(3);
   },
 );
 

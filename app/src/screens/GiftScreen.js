@@ -76,13 +76,13 @@ function GiftForm({ item }) {
       <Field
         label="Pickup"
         aside="No street address"
-        placeholder="Porch pickup near the library"
+        placeholder="On my porch, near the library"
         {...field('pickup')}
       />
       <Column gap="xs">
-        <FieldLabel label="Pick someone" />
+        <FieldLabel label="When will you pick someone?" />
         <ChipChoice
-          label="Pick someone"
+          label="When will you pick someone?"
           options={PICKING_NAMES}
           value={gift.picking}
           onChange={set('picking')}

@@ -2,6 +2,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import WithItem from '../components/item/WithItem';
+import AddPhotoSheet from '../components/listing/AddPhotoSheet';
 import DetailFields from '../components/listing/DetailFields';
 import FlawList from '../components/listing/FlawList';
 import MoreActions from '../components/listing/MoreActions';
@@ -32,7 +33,8 @@ const UNSAVED = {
 function Editor({ item, isStored, saveError }) {
   const navigation = useNavigation();
   const { listings } = useAccount();
-  const writing = useListingWrite(item);
+  const [adding, setAdding] = useState(null);
+  const writing = useListingWrite(item, setAdding);
   const isTyping = useKeyboardShown();
   const scroller = useRef(null);
   const [viewing, view] = useState(null);
@@ -62,7 +64,7 @@ function Editor({ item, isStored, saveError }) {
 
   return (
     <Screen scrollRef={scroller} footer={footer}>
-      <PhotoGrid item={item} onView={view} />
+      <PhotoGrid item={item} onView={view} onAdd={setAdding} />
       {item.soldAt ? null : <WriteStatus item={item} writing={writing} />}
       {isWritten(item) && !item.soldAt && !writing.running ? <ReviewNotices item={item} edit={edit} /> : null}
       <TitleField editor={editor} />
@@ -72,6 +74,7 @@ function Editor({ item, isStored, saveError }) {
       <PrivateFigures editor={editor} />
       <DetailFields editor={editor} />
       <MoreActions item={item} isStored={isStored} writing={writing} onWrite={writeAgain} />
+      {adding ? <AddPhotoSheet item={item} slot={adding} onClose={() => setAdding(null)} /> : null}
       {viewed ? <PhotoSheet itemId={item.id} photo={viewed} edit={edit} onClose={() => view(null)} /> : null}
     </Screen>
   );

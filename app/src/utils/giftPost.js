@@ -2,8 +2,12 @@
 import { flawText } from './publicText.js';
 import { inWords, oneLine, paragraphs } from './wording.js';
 
-const AMOUNT = /[$€£] ?\.?\d[\d,]*(?:\.\d+)?|\b\d[\d,]*(?:\.\d+)? ?(?:[$€£¢]|(?:dollars?|bucks|usd)\b)/gi;
-const SALES_TALK = /\b(?:price[ds]?|paid|retail(?:s|ed)?|msrp|obo|best offer|offers welcome|shipping)\b/gi;
+// A word of trade counts only beside a number, so that Fisher-Price toys and shipping boxes can be given.
+const NUMBER = String.raw`\.?\d[\d,]*(?:\.\d+)?`;
+const AMOUNT = String.raw`[$€£] ?${NUMBER}|${NUMBER} ?(?:[$€£¢](?!\d)|(?:dollars?|bucks|usd|obo)\b)`;
+const QUOTED = String.raw`\b(?:paid|cost|asking|msrp|retail(?:s|ed)?)(?: price)?(?: me| for| at|:)? (?:${AMOUNT}|${NUMBER})`;
+const HAGGLING = String.raw`\b(?:obo|(?:or )?best offer|offers welcome|free shipping|price is firm)\b`;
+const MONEY = new RegExp([QUOTED, AMOUNT, HAGGLING].join('|'), 'gi');
 const SENTENCE = /\S.*?(?:[.!?](?=\s|$)|$)/g;
 
 const CONDITION_SENTENCES = {
@@ -22,17 +26,14 @@ const PICKING_SENTENCES = {
   flash: 'This is a flash give: comment with when you could come by, and I’ll message someone today.',
 };
 
-export const mentionsMoney = (text) => text.search(AMOUNT) >= 0 || text.search(SALES_TALK) >= 0;
+export const mentionsMoney = (text) => text.search(MONEY) >= 0;
 
 const withoutAmounts = (text) =>
-  mentionsMoney(text)
-    ? oneLine(
-        text
-          .replace(AMOUNT, ' ')
-          .replace(SALES_TALK, ' ')
-          .replace(/\(\s*\)|[$€£]/g, ' '),
-      ).replace(/[ ,:–-]+$/, '')
-    : oneLine(text);
+  oneLine(
+    oneLine(text)
+      .replace(MONEY, ' ')
+      .replace(/\( *\)|[ ,:–-]+$/g, ' '),
+  );
 
 const withoutMoneySentences = (text) =>
   text
@@ -50,14 +51,16 @@ export function giftFrom(item) {
   // Flaws are named even when unconfirmed: a warning too many harms nobody.
   const flaws = inWords(item.flaws.map(flawText).map(withoutAmounts).filter(Boolean));
   const measurements = withoutAmounts(item.measurements);
-  const details = [
-    withoutMoneySentences(sure('description')),
-    sure('size') && `The size is ${item.size}`,
-    CONDITION_SENTENCES[sure('condition')],
-    measurements && `Measurements: ${measurements}`,
-    flaws && `Please note: ${flaws}`,
-  ];
-  return { name: withoutAmounts(sure('title')), details: details.filter(Boolean).map(sentence).join(' ') };
+  const lines = [
+    [
+      withoutMoneySentences(sure('description')),
+      sure('size') && `The size is ${oneLine(item.size)}`,
+      CONDITION_SENTENCES[sure('condition')],
+    ],
+    [measurements && `Measurements: ${measurements}`],
+    [flaws && `Please note: ${flaws}`],
+  ].map((line) => line.filter(Boolean).map(sentence).join(' '));
+  return { name: withoutAmounts(sure('title')), details: lines.filter(Boolean).join('\n') };
 }
 
 /** The post, or an empty text while the gift has no name. */
@@ -66,7 +69,8 @@ export function giftPost({ name, details, pickup, picking }) {
   if (!gift) return '';
   return paragraphs(
     `GIVE: ${gift}`,
-    `Hi neighbors! I’d love to pass this on to someone who can use it. ${sentence(withoutMoneySentences(details))}`.trim(),
+    'Hi neighbors! I’d love to pass this on to someone who can use it.',
+    sentence(withoutMoneySentences(details)),
     place && sentence(`Pickup: ${place}`),
     PICKING_SENTENCES[picking],
   );

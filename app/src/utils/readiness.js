@@ -1,4 +1,5 @@
 // Whether a listing can be posted, and what it still needs.
+import { undescribedPhotos, writerOf } from './listingEdits.js';
 import { openPostings } from './postings.js';
 import { inWords } from './wording.js';
 
@@ -44,6 +45,7 @@ export const whatItLacks = (item) =>
     'a condition': item.condition,
     'an asking price': item.askingPrice != null,
     'a description': item.description.trim(),
+    'each flaw named': undescribedPhotos(item).length === 0 || writerOf(item).answered.includes('flaws'),
   });
 
 /** The item's posting that is still up on a marketplace, if it has one. */

@@ -1,7 +1,8 @@
 // A guide's footer: open the marketplace's listing form, and record the item as posted there.
-import { Linking } from 'react-native';
+import { Linking, useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { marketById } from '@flipwren/common/markets';
+import { Size } from '../../constants/theme';
 import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import { timeAgo } from '../../services/formats';
@@ -14,6 +15,7 @@ export default function GuideActions({ item, guide }) {
   const navigation = useNavigation();
   const { listings } = useAccount();
   const { name } = marketById(guide.market);
+  const isNarrow = useWindowDimensions().width < Size.wideScreen;
   const posting = postingOn(item, guide.market);
   const open = useAction(() => Linking.openURL(guide.formUrl));
   const mark = useAction(() => listings.markPosted(item.id, guide.market));
@@ -29,7 +31,13 @@ export default function GuideActions({ item, guide }) {
         />
       ) : null}
       <Row wrap>
-        <Button grow role="link" variant="outline" title={`Open ${name}`} onPress={open.run} />
+        <Button
+          grow
+          role="link"
+          variant="outline"
+          title={`Open ${isNarrow ? 'site' : name}`}
+          onPress={open.run}
+        />
         {posting ? (
           <Button key="done" grow title="Done" onPress={navigation.goBack} />
         ) : (

@@ -41,7 +41,9 @@ export default function ConditionField({ editor: { item, edit }, style }) {
       >
         <Row gap="xs" style={styles.value}>
           <Column grow>
-            <Txt tone={current ? 'text' : 'hint'}>{current ?? 'Choose'}</Txt>
+            <Txt variant={current?.includes(' ') ? 'small' : 'body'} tone={current ? 'text' : 'hint'}>
+              {current ?? 'Choose'}
+            </Txt>
           </Column>
           <Icon name="chevron-down" size="sm" tone="hint" />
         </Row>

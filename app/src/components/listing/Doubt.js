@@ -15,9 +15,12 @@ const SETTLED_BY_TAG = ['title', 'description', 'category', 'styleTags'];
 export default function Doubt({ field, named, editor }) {
   const reason = doubtAbout(editor.item, field);
   if (!reason) return null;
+  const isTagJustBelow = field === 'title' && ['brand', 'size'].some((name) => doubtAbout(editor.item, name));
   return (
     <Row>
-      {SETTLED_BY_TAG.includes(field) ? <TagThumb size={Size.target} editor={editor} /> : null}
+      {SETTLED_BY_TAG.includes(field) && !isTagJustBelow ? (
+        <TagThumb size={Size.target} editor={editor} />
+      ) : null}
       <Column grow>
         <Txt variant="small" tone="muted">
           {named ? `${FIELD_LABELS[field]}: ${reason}` : reason}

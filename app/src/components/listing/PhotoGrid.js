@@ -1,5 +1,4 @@
 // The listing's photo slots, four to a row. An empty slot adds a photo, and a filled one opens it.
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme';
 import { photoSlots, roomFor } from '../../utils/listingPhotos';
@@ -7,7 +6,6 @@ import Icon from '../Icon';
 import Photo from '../Photo';
 import Tappable from '../Tappable';
 import Txt from '../Txt';
-import AddPhotoSheet from './AddPhotoSheet';
 
 const ICONS = { front: 'shirt-outline', tag: 'pricetag-outline', flaw: 'search-outline', other: 'add' };
 
@@ -24,8 +22,7 @@ function Slot({ name, kind, caption, ...props }) {
   );
 }
 
-export default function PhotoGrid({ item, onView }) {
-  const [adding, setAdding] = useState(null);
+export default function PhotoGrid({ item, onView, onAdd }) {
   return (
     <View style={styles.grid}>
       {photoSlots(item).map(({ name, kind, label }) =>
@@ -43,14 +40,13 @@ export default function PhotoGrid({ item, onView }) {
             kind={kind}
             caption={`Add ${kind}`}
             label={`Add ${kind} photo`}
-            onPress={() => setAdding(kind)}
+            onPress={() => onAdd(kind)}
           />
         ),
       )}
       {roomFor(item, 'other') > 0 ? (
-        <Slot kind="other" caption="Add photo" onPress={() => setAdding('other')} />
+        <Slot kind="other" caption="Add photo" onPress={() => onAdd('other')} />
       ) : null}
-      {adding ? <AddPhotoSheet item={item} slot={adding} onClose={() => setAdding(null)} /> : null}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 // One photo, large, with what can be done to it: say what it shows, replace it or remove it.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme';
 import { PHOTO_KINDS, withPhotoKind, withPhotoReplaced } from '../../utils/listingPhotos';
 import Button from '../Button';
-import Row from '../Row';
 import ChipChoice from '../ChipChoice';
+import Row from '../Row';
 import Sheet from '../Sheet';
 import Txt from '../Txt';
 import PhotoSources from './PhotoSources';
@@ -19,6 +21,7 @@ export default function PhotoSheet({ itemId, photo: { name, kind }, edit, onClos
           <ChipChoice
             label="What it shows"
             options={PHOTO_KINDS}
+            style={styles.kinds}
             value={kind}
             onChange={(next) => edit((item) => withPhotoKind(item, name, next))}
           />
@@ -53,3 +56,7 @@ export default function PhotoSheet({ itemId, photo: { name, kind }, edit, onClos
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  kinds: { gap: Spacing.xs },
+});

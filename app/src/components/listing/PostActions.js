@@ -19,7 +19,7 @@ export default function PostActions({ item }) {
   const lacks = whatItLacks(item);
   const note =
     blocked ||
-    (cutOff && 'You’re offline. You can copy, but not publish.') ||
+    (cutOff && 'Offline: you can copy, but not publish.') ||
     (lacks && `It would sell better with ${lacks}.`);
   const isPublished = ebayAvailable && openPostings(item).some(isPublishedByApp);
 

@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { Size, Spacing } from '../../constants/theme';
 import { doubtAbout, isAnsweredNone, withConfirmed, withField } from '../../utils/listingEdits';
-import { FIELD_LABELS } from '../../utils/readiness';
+import { photosOfKind } from '../../utils/listingPhotos';
 import { tagAnswers } from '../../utils/tagAnswers';
 import { oneLine } from '../../utils/wording';
 import Card from '../Card';
@@ -17,15 +17,17 @@ const FIELDS = ['brand', 'size'];
 const AS_NAME = { parse: (text) => oneLine(text) || null, format: (name) => name ?? '' };
 
 function placeholderFor(item, field) {
-  if (doubtAbout(item, field)) return 'Not read';
+  if (doubtAbout(item, field)) return photosOfKind(item, 'tag').length > 0 ? 'Couldn’t read' : 'No tag photo';
   return isAnsweredNone(item, field) ? `No ${field}` : 'On the tag';
 }
 
-function Answers({ field, editor: { item, edit } }) {
+function Answers({ field, grow, editor: { item, edit } }) {
   const answer = (value) => edit((latest) => withConfirmed(withField(latest, field, value), field));
   return (
-    <Column role="group" aria-label={`Pick the ${field}`}>
-      <Txt variant="label">{FIELD_LABELS[field]} on the tag</Txt>
+    <Column grow={grow} role="group" aria-label={`Pick the ${field}`}>
+      <Txt variant="small" tone="muted">
+        {doubtAbout(item, field)}
+      </Txt>
       <Row wrap>
         {tagAnswers(item, field).map((value) => (
           <Chip key={value} text={value} onPress={() => answer(value)} />
@@ -38,7 +40,7 @@ function Answers({ field, editor: { item, edit } }) {
 
 export default function TagFields({ editor }) {
   const { item } = editor;
-  const doubted = FIELDS.filter((field) => doubtAbout(item, field));
+  const [first, second] = FIELDS.filter((field) => doubtAbout(item, field));
   return (
     <>
       <Row top>
@@ -55,21 +57,13 @@ export default function TagFields({ editor }) {
           />
         ))}
       </Row>
-      {doubted.length > 0 ? (
+      {first ? (
         <Card snug style={styles.answers}>
-          <Row gap="snug">
+          <Row gap="snug" top>
             <TagThumb size={Size.photo} editor={editor} />
-            <Column gap="xs" grow>
-              {doubted.map((field) => (
-                <Txt key={field} variant="small" tone="muted">
-                  {doubtAbout(item, field)}
-                </Txt>
-              ))}
-            </Column>
+            <Answers grow field={first} editor={editor} />
           </Row>
-          {doubted.map((field) => (
-            <Answers key={field} field={field} editor={editor} />
-          ))}
+          {second ? <Answers field={second} editor={editor} /> : null}
         </Card>
       ) : null}
     </>

@@ -14,6 +14,7 @@ import Txt from '../Txt';
 
 function adviceFor(item, user) {
   if (!hasListingsLeft(user)) return 'Your free listing is used. Writing by hand is always free.';
+  if (photosOfKind(item, 'front').length === 0) return 'Start with a photo, or fill it in by hand.';
   if (photosOfKind(item, 'tag').length === 0) return 'Add the tag first, to have the brand and size read.';
   return user.isPro ? 'Anything you’ve typed stays as it is.' : 'Your first listing is free.';
 }
@@ -30,7 +31,7 @@ export default function WriteStatus({ item, writing: { running, error, obstacle,
           <Column gap="xxs" grow>
             <Txt bold>Writing your listing…</Txt>
             <Txt variant="small" tone="muted">
-              You can keep typing, or leave and come back.
+              Keep typing, or come back later.
             </Txt>
           </Column>
         </Row>
@@ -38,7 +39,7 @@ export default function WriteStatus({ item, writing: { running, error, obstacle,
     );
   }
   if (error) return <Notice error={error} title="The listing wasn’t written" action={action('Retry')} />;
-  if (openRequest(item)) {
+  if (openRequest(item) && item.state === 'draft') {
     return (
       <Notice
         tone="warning"

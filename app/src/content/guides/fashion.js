@@ -33,6 +33,7 @@ export const FASHION_GUIDES = [
       BRAND,
       choose('Color', 'Pick the closest.'),
       fill('tags', 'Style Tags'),
+      choose('Original Price', 'Buyers see this. It means the price when new, not what you paid.'),
       fill('price', 'Listing Price'),
     ],
   },
