@@ -63,7 +63,9 @@ function openDatabase(databaseUrl, log) {
       await query('COMMIT');
       return result;
     } catch (error) {
-      await query('ROLLBACK').catch(() => (broken = true));
+      // A connection that has gone silent is dropped, which rolls back too, without a second wait.
+      broken = error.code === 'UNAVAILABLE';
+      if (!broken) await query('ROLLBACK').catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);

@@ -19,6 +19,7 @@ function unknownRoute() {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
+  if (error instanceof URIError) return invalidInput({ path: 'This address is malformed.' });
   // Express's body parsers set `expose` on what is the caller's fault.
   if (error.expose) {
     return error.status === 413

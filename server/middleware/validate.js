@@ -4,7 +4,17 @@ const { body, matchedData, validationResult } = require('express-validator');
 const { LIMITS } = require('../config/limits');
 const { invalidInput } = require('../rules/api-error');
 
-const readJson = express.json({ limit: LIMITS.jsonBytes });
+const parseJson = express.json({ limit: LIMITS.jsonBytes });
+
+/** Reads a JSON body into `req.body`, dropping the connection if it stalls. */
+function readJson(req, res, next) {
+  const { socket } = req;
+  socket.setTimeout(LIMITS.uploadStallMs);
+  parseJson(req, res, (error) => {
+    socket.setTimeout(0);
+    next(error);
+  });
+}
 
 /** Runs express-validator chains, and names each field's first problem. */
 function validate(...chains) {

@@ -9,8 +9,8 @@ const { codeField, emailField } = require('./credential-fields');
 
 const validateLogin = validate(
   emailField(),
-  codeField().optional({ values: 'null' }),
-  textField('password', 'Enter your password.').notEmpty().optional({ values: 'null' }),
+  codeField().optional({ values: 'falsy' }),
+  textField('password', 'Enter your password.').notEmpty().optional({ values: 'falsy' }),
 );
 
 function authRoutes(parts) {

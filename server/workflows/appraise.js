@@ -7,7 +7,7 @@ const { meteredCall } = require('./metered-call');
 
 function appraise(parts, { userId, id, photo, signal }) {
   return meteredCall(parts, { userId, kind: 'check', id, signal }, async (ask) => {
-    const jpeg = await normalisePhoto(photo, CHECK_PHOTO_SIDE);
+    const jpeg = await normalisePhoto(photo, CHECK_PHOTO_SIDE, signal);
     return readAppraisal(await ask(appraisalQuestion(jpeg)));
   });
 }
