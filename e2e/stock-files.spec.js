@@ -44,7 +44,7 @@ test('a spreadsheet is previewed, settled and imported, and importing it again a
   await expect(page.getByRole('alert')).toContainText('Save the sheet as “CSV UTF-8”');
 
   await phone.pickFiles(button(page, 'Choose another file'), file('stock.csv', SHEET));
-  await expect(button(page, 'Answer above to import')).toBeDisabled();
+  await expect(button(page, '1 question to answer')).toBeDisabled();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Apr 3, 2024' }).click();
   await expect(page.getByRole('group', { name: 'Import totals' })).toHaveText(/4Draft2Live1Sold1.*\$24\.49/);

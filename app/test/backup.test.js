@@ -236,6 +236,14 @@ test('a waiting check spends nothing of another account’s until its user retri
   expect(second.account.userStore.getState().freeChecksUsed).toBe(0);
 });
 
+test('eBay’s orders are read again from where the backup left off', async () => {
+  const [first, second] = [await startFilesPhone(), await startFilesPhone()];
+  await first.account.preferences.save({ ebayReadAt: EARLIER, ebayInDoubt: ['a'] });
+  await second.account.preferences.save({ ebayReadAt: LATER, ebayInDoubt: ['b'] });
+  await restore(second, (await backUp(first)).bytes, { takeSettings: false });
+  expect(second.account.records.settings()).toMatchObject({ ebayReadAt: EARLIER, ebayInDoubt: ['b', 'a'] });
+});
+
 test('take-down reminders are scheduled again', async () => {
   const [first, second] = [await startFilesPhone(), await startFilesPhone()];
   const postings = [{ market: 'depop', postedAt: EARLIER, removed: false }];

@@ -213,13 +213,19 @@ describe('export, then import', () => {
     });
   });
 
-  test('a backup restored afterwards brings the photos to those same items', async () => {
+  test('a backup restored afterwards brings those items their photos, but undoes no later sale', async () => {
     const [first, second] = [await startFilesPhone(), await startFilesPhone()];
     await first.account.photos.write('a.jpg', Uint8Array.of(1));
-    await put(first, 'items', [anItem({ title: 'Coat', photos: [{ name: 'a.jpg', kind: 'front' }] })]);
+    const items = [
+      anItem({ title: 'Coat', photos: [{ name: 'a.jpg', kind: 'front' }] }),
+      anItem({ title: 'Hat' }),
+    ];
+    const [coat, hat] = await put(first, 'items', items, '2024-05-01T00:00:00.000Z');
+    const backup = await backUp(first);
+    await put(first, 'items', [{ ...hat, ...sale(new Date(2024, 5, 1)) }]);
     await importCsv(second, (await exportCsv(first)).bytes);
-    await restore(second, (await backUp(first)).bytes);
-    expect(stockOf(second)).toEqual(stockOf(first));
+    await restore(second, backup.bytes);
+    expect(stockOf(second)).toEqual([coat, expect.objectContaining({ id: hat.id, state: 'sold' })]);
   });
 });
 
@@ -239,6 +245,12 @@ describe('import', () => {
     await importCsv(phone, sheet('thirty'));
     await importCsv(phone, sheet('30'));
     expect(stockOf(phone).map(({ askingPrice }) => askingPrice)).toEqual([1000, 3000]);
+  });
+
+  test('filling in a missing cost makes no new item, though a like one at another cost is new', async () => {
+    const phone = await startFilesPhone();
+    await importCsv(phone, 'Title,Cost\nTee,\nHat,3');
+    expect((await previewCsv(phone, 'Title,Cost\nTee,2\nHat,4')).fresh).toMatchObject([{ title: 'Hat' }]);
   });
 
   test('other answers the second time duplicate nothing', async () => {

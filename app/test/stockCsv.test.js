@@ -121,6 +121,22 @@ test('a row that is no item is named by its number in the spreadsheet, and the r
   );
 });
 
+test('a second table is not read with the first one’s columns', () => {
+  const text = 'Title,Cost\nCoat,5\n\nItem,Sold for,Sold date\nHat,30,\n\nTitle,Cost,\nMug,1';
+  expect(titles(text)).toEqual(['Coat', 'Mug']);
+  expect(problems(text)[1]).toEqual([5, expect.stringContaining('second table')]);
+});
+
+test('totals are known by their label in any column', () => {
+  expect(problems('SKU,Title,Cost\n101.0,Coat,5\nTotal,1,5')).toEqual([
+    [3, expect.stringContaining('totals')],
+  ]);
+});
+
+test('a stock code that a spreadsheet wrote as a decimal is whole again', () => {
+  expect(readStockCsv('SKU,Title\n101.0,Coat').items[0].stockCode).toBe('101');
+});
+
 test('the cells decide what a loose header means', () => {
   const fields = (text) =>
     readStockCsv(text)

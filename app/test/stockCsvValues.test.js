@@ -190,6 +190,13 @@ describe('sales', () => {
     expect(read('Hat,,,,,40,3/14/24,,,', { soldMarket: 'ebay' }).items[0].soldMarket).toBe('ebay');
   });
 
+  test('a tick under Listed, or an ended listing, doesn’t contradict a sale', () => {
+    const { items } = readStockCsv(
+      'Title,Listed?,Status,Sold for,Sold date\nA,Y,,9,3/14/24\nB,N,Ended,9,3/14/24',
+    );
+    expect(items.map(({ state }) => state)).toEqual(['sold', 'sold']);
+  });
+
   test('a formula’s $0.00 is no sale', () => {
     expect(read('Hat,45,,,eBay,$0.00,,,$0.00,').items).toMatchObject([{ state: 'live', soldPrice: null }]);
   });

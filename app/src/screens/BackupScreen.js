@@ -5,6 +5,8 @@ import JobFooter from '../components/files/JobFooter';
 import Lead from '../components/files/Lead';
 import Points from '../components/files/Points';
 import RestorePreview from '../components/files/RestorePreview';
+import RestoreTotals from '../components/files/RestoreTotals';
+import SeeInventory from '../components/files/SeeInventory';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import useAccount from '../hooks/useAccount';
@@ -12,7 +14,7 @@ import useAction from '../hooks/useAction';
 import useJob from '../hooks/useJob';
 import useSettings from '../hooks/useSettings';
 import useStayForJob from '../hooks/useStayForJob';
-import { counted, dayName, fileSize, fullDate } from '../services/formats';
+import { counted, dayName, fileSize } from '../services/formats';
 
 const ABOUT = [
   ['images-outline', 'One file holds it all', 'Every item, sale, check, haul and photo, and your fees.'],
@@ -28,12 +30,12 @@ const ABOUT = [
   ],
 ];
 
-export default function BackupScreen({ navigation }) {
+export default function BackupScreen() {
   const { stockFiles } = useAccount();
   const { lastBackupAt } = useSettings();
   const [made, setMade] = useState(null);
   const [backup, setBackup] = useState(null);
-  const [restoredFrom, setRestoredFrom] = useState(null);
+  const [restored, setRestored] = useState(null);
   useEffect(() => () => void backup?.close().catch(() => {}), [backup]);
 
   const shareAgain = useAction(() => made.share());
@@ -49,7 +51,7 @@ export default function BackupScreen({ navigation }) {
   });
   const restore = useJob(async (stage, takeSettings) => {
     await stockFiles.restore({ backup, takeSettings, ...stage('Restoring…') });
-    setRestoredFrom(backup.createdAt);
+    setRestored(backup.outlook);
     setBackup(null);
   });
 
@@ -60,19 +62,11 @@ export default function BackupScreen({ navigation }) {
   });
 
   if (backup) return <RestorePreview backup={backup} restore={restore} onCancel={() => setBackup(null)} />;
-  if (restoredFrom) {
+  if (restored) {
     return (
-      <Screen
-        footer={
-          <Button title="See inventory" onPress={() => navigation.popTo('Tabs', { screen: 'Inventory' })} />
-        }
-      >
-        <Lead
-          icon="checkmark"
-          tone="good"
-          title="Backup restored"
-          text={`Everything from ${fullDate(restoredFrom)} is on this phone.`}
-        />
+      <Screen footer={<SeeInventory />}>
+        <Lead icon="checkmark" tone="good" title="Backup restored" />
+        <RestoreTotals title="Items restored" outlook={restored} />
       </Screen>
     );
   }

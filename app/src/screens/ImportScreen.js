@@ -6,6 +6,7 @@ import JobFooter from '../components/files/JobFooter';
 import Lead from '../components/files/Lead';
 import Points from '../components/files/Points';
 import Problem from '../components/files/Problem';
+import SeeInventory from '../components/files/SeeInventory';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import useCsvImport from '../hooks/useCsvImport';
@@ -16,7 +17,7 @@ const HOW = [
   [
     'document-text-outline',
     'Save your sheet as CSV',
-    'In Excel, Save As “CSV UTF-8”. In Google Sheets, File, Download, CSV. Up to 50,000 rows and 20 MB.',
+    'In Excel, Save As “CSV UTF-8”. In Google Sheets, File, Download, CSV. Up to 50,000 rows and 20\u00a0MB.',
   ],
   [
     'list-outline',
@@ -30,7 +31,7 @@ const HOW = [
   ],
 ];
 
-export default function ImportScreen({ navigation }) {
+export default function ImportScreen() {
   const flow = useCsvImport();
   const { preview, saved, choose, save } = flow;
   useStayForJob(save.busy, {
@@ -48,9 +49,7 @@ export default function ImportScreen({ navigation }) {
           renderItem: ({ item }) => <Problem problem={item} />,
           tabIndex: 0,
         }}
-        footer={
-          <Button title="See inventory" onPress={() => navigation.popTo('Tabs', { screen: 'Inventory' })} />
-        }
+        footer={<SeeInventory />}
       >
         <Lead icon="checkmark" tone="good" title="Your stock is in" />
         <ImportTotals title="Items imported" totals={saved} />
@@ -58,7 +57,7 @@ export default function ImportScreen({ navigation }) {
           <Notice
             tone="warning"
             title={`${counted(problems.length, 'row was', 'rows were')} left out`}
-            text="Mend any that you want in your sheet, and import it again."
+            text="Fix any that you want in your sheet, and import it again."
           />
         ) : null}
       </Screen>
@@ -86,7 +85,7 @@ export default function ImportScreen({ navigation }) {
         <Lead
           icon="grid-outline"
           title="Bring in your spreadsheet"
-          text="What is listed arrives live, and past sales count towards your profit."
+          text="What is listed arrives live, and past sales count toward your profit."
         />
       )}
       <Points points={HOW} />

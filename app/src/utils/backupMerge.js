@@ -35,14 +35,20 @@ export const withPhotosRenamed = (record, newNames) =>
     ? record
     : JSON.parse(JSON.stringify(record), (_, value) => newNames.get(value) ?? value);
 
-/** The phone's settings with the backup's choices. Whether Pro was bought here is never the backup's to say. */
-export const withBackupSettings = (onPhone, { marketplaces, minProfit, ownFees, source }) => ({
-  ...onPhone,
-  marketplaces,
-  minProfit,
-  source,
-  ownFees: { ...onPhone.ownFees, ...ownFees },
-});
+/** The phone's settings with the backup's choices. What is no choice, such as having bought Pro, stays. */
+export function withBackupSettings(onPhone, saved) {
+  const { id, onboarded, subscriber, lastBackupAt, ebayReadAt, ebayInDoubt, ...choices } = saved;
+  return { ...onPhone, ...choices, ownFees: { ...onPhone.ownFees, ...saved.ownFees } };
+}
+
+/** Has eBay's orders read again from where the backup left off, since its items may have sold since. */
+export function withEbayRewound(onPhone, { ebayReadAt, ebayInDoubt }) {
+  return {
+    ...onPhone,
+    ...(ebayReadAt && !(onPhone.ebayReadAt < ebayReadAt) && { ebayReadAt }),
+    ...(ebayInDoubt && { ebayInDoubt: [...new Set([...(onPhone.ebayInDoubt ?? []), ...ebayInDoubt])] }),
+  };
+}
 
 const sameFee = (a, b) => a.percent === b?.percent && a.fixed === b?.fixed;
 

@@ -4,7 +4,7 @@ import { assignColumns } from './csv/columns.js';
 import { createHabits } from './csv/habits.js';
 import { QUESTIONS } from './csv/questions.js';
 import { itemsOfRow } from './csv/rowItems.js';
-import { isFilled, shapeProblem } from './csv/rowShape.js';
+import { isFilled, shapeChecker } from './csv/rowShape.js';
 import { MAX_ROWS, sheetSteps, TOO_MANY } from './csv/sheet.js';
 import { cleanText, oneLine, shortened } from './csv/words.js';
 import { UserError } from './errors.js';
@@ -61,9 +61,10 @@ function* itemSteps({ header, rows, samples, usualWidth }, answers) {
   const titleIndex = columnOf.get('title').index;
   const habits = createHabits(columns, header.delimiter);
 
+  const shapeProblem = shapeChecker(header, usualWidth, titleIndex);
   const misshapen = [];
   for (const row of rows) {
-    const message = shapeProblem(row, header, usualWidth, titleIndex);
+    const message = shapeProblem(row);
     if (!message) habits.learnFrom(row.cells);
     yield (0.2 * misshapen.push(message && { asked: [], message })) / rows.length;
   }

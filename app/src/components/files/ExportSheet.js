@@ -5,6 +5,7 @@ import useJob from '../../hooks/useJob';
 import useRecords from '../../hooks/useRecords';
 import { counted, dollars } from '../../services/formats';
 import { salesYears } from '../../utils/csv/export';
+import EmptyState from '../EmptyState';
 import Loading from '../Loading';
 import Menu from '../Menu';
 import MenuRow from '../MenuRow';
@@ -17,7 +18,13 @@ function Choices({ stock, job }) {
   const years = useMemo(() => salesYears(stock), [stock]);
   const row = { endIcon: 'share-outline', disabled: job.busy };
   if (stock.length === 0) {
-    return <Txt tone="muted">There is nothing to export yet. Add an item, or import a spreadsheet.</Txt>;
+    return (
+      <EmptyState
+        icon="shirt-outline"
+        title="Nothing to export yet"
+        hint="Add an item, or import a spreadsheet."
+      />
+    );
   }
   return (
     <>

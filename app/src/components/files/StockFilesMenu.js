@@ -24,13 +24,13 @@ export default function StockFilesMenu() {
         <MenuRow
           icon="download-outline"
           title="Import a spreadsheet"
-          detail="Bring in the stock you have"
+          detail="Bring in your stock"
           onPress={() => navigation.navigate('Import')}
         />
         <MenuRow
           icon="share-outline"
           title="Export a spreadsheet"
-          detail="Items and sales, for tax time"
+          detail="For tax time"
           onPress={() => setExporting(true)}
         />
       </Menu>

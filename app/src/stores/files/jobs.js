@@ -6,11 +6,14 @@ const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 function createPace(isStopped, onProgress) {
   let sliceEnd = 0;
+  let shownPercent = null;
 
   /** Reports how far the job has come, lets the screen draw if it is time to, and throws if the job was stopped. */
   async function reach(share) {
     if (Date.now() >= sliceEnd) {
-      onProgress?.(share);
+      const percent = Math.round(share * 100);
+      if (percent !== shownPercent) onProgress?.(share);
+      shownPercent = percent;
       await nextTurn();
       sliceEnd = Date.now() + SLICE_MS;
     }

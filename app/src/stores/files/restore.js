@@ -8,6 +8,7 @@ import {
   settingsOffer,
   tallyAgainst,
   withBackupSettings,
+  withEbayRewound,
   withPhotosRenamed,
 } from '../../utils/backupMerge';
 import { readBackup } from './backupReader';
@@ -15,7 +16,7 @@ import { readBackup } from './backupReader';
 const byType = (valueOf) => Object.fromEntries(MERGED_BY_ID.map((type) => [type, valueOf(type)]));
 const sameBytes = (a, b) => a.length === b.length && a.every((byte, index) => byte === b[index]);
 
-export function createRestore({ id: accountId, records, photos, services }) {
+export function createRestore({ id: accountId, records, photos, services, ebay }) {
   const phoneRecords = () => MERGED_BY_ID.flatMap((type) => records.all(type));
   const takenFrom = (lists) =>
     byType((type) => lists[type].filter((record) => isTaken(record, records.get(type, record.id))));
@@ -37,13 +38,16 @@ export function createRestore({ id: accountId, records, photos, services }) {
   async function open(pace, { file }) {
     try {
       const backup = await readBackup(file, pace);
+      const taken = takenFrom(backup.records);
+      const { add } = await photoPlan(backup, taken);
       const outlook = {
         ...byType((type) => tallyAgainst(backup.records[type], (id) => records.get(type, id))),
-        photos: (await photoPlan(backup, takenFrom(backup.records))).add.length,
+        photos: add.length,
+        bringsStock: [add, ...Object.values(taken)].some((list) => list.length > 0),
         settings: settingsOffer(backup, records.settings(), phoneRecords()),
         isOtherAccount: backup.accountId !== accountId,
       };
-      return { ...backup, name: file.name, outlook, close: file.close };
+      return { ...backup, outlook, close: file.close };
     } catch (error) {
       await file.close();
       throw error;
@@ -67,21 +71,13 @@ export function createRestore({ id: accountId, records, photos, services }) {
     return newNames;
   }
 
-  function mergeSettings(
-    draft,
-    {
-      createdAt,
-      records: {
-        settings: [saved],
-      },
-    },
-    takeSettings,
-  ) {
-    const onPhone = records.settings();
+  function mergeSettings(draft, backup, takeSettings) {
+    const [saved] = backup.records.settings;
+    const chosen = takeSettings ? withBackupSettings(records.settings(), saved) : records.settings();
+    const settings = backup.outlook.isOtherAccount ? chosen : withEbayRewound(chosen, saved);
     // On an empty phone, this backup holds everything that there now is.
-    const lastBackupAt = phoneRecords().length === 0 ? createdAt : onPhone.lastBackupAt;
-    const settings = takeSettings ? withBackupSettings(onPhone, saved) : onPhone;
-    draft.put('settings', { ...settings, lastBackupAt }, (takeSettings ? saved : onPhone).updatedAt);
+    const lastBackupAt = phoneRecords().length === 0 ? backup.createdAt : settings.lastBackupAt;
+    draft.put('settings', { ...settings, lastBackupAt }, settings.updatedAt);
   }
 
   async function restore(pace, { backup, takeSettings = backup.outlook.settings.advised }) {
@@ -103,6 +99,8 @@ export function createRestore({ id: accountId, records, photos, services }) {
     } finally {
       await records.dropUnusedPhotos(written);
     }
+    // Offline, the next connection does this.
+    ebay.syncSales().catch(() => {});
   }
 
   return { open, restore };

@@ -12,8 +12,6 @@ import { makeFile } from './outgoing';
 
 const BYTES_PER_READ = 128 * 1024;
 const ITEMS_PER_WRITE = 250;
-// An item from our export keeps its id but has no photos. Dated so, it gives way to its full copy in a backup.
-const OLDER_THAN_ANY_BACKUP = new Date(0).toISOString();
 
 export function createSpreadsheets({ records, services }) {
   async function write(pace, { year }) {
@@ -58,15 +56,14 @@ export function createSpreadsheets({ records, services }) {
   }
 
   function add(draft, fields) {
-    const keepsId = fields.id && !draft.get('items', fields.id);
-    const id = keepsId ? fields.id : services.newId();
+    const keepsId = Boolean(fields.id) && !draft.get('items', fields.id);
     const item = importedItem(fields, {
-      id,
+      keepsId,
       newId: services.newId,
       now: draft.now,
       settings: records.settings(),
     });
-    draft.put('items', item, keepsId ? OLDER_THAN_ANY_BACKUP : draft.now);
+    draft.put('items', item, item.updatedAt);
   }
 
   /** Saves in batches. If it stops part of the way, a new preview of the same file offers just the rest. */

@@ -3,7 +3,7 @@ import { MAX_PRICE } from '@flipwren/common/limits';
 import { UserError } from '../errors.js';
 import { OTHER_CURRENCY } from './amounts.js';
 import { FIELDS } from './fields.js';
-import { QUESTIONS } from './questions.js';
+import { answerTo } from './questions.js';
 import { unguarded } from './textGuard.js';
 import { cleanText, marketsOf, oneLine, quoted, saysNothing, tickOf } from './words.js';
 
@@ -27,7 +27,7 @@ export function cellReader(cells, { columnOf, habits, answers }) {
   /** The user's answer, or undefined. The row is read to its end either way, to find its other questions. */
   function ask(question, cell) {
     if (!asked.has(question)) asked.set(question, cell);
-    return answers[question] ?? QUESTIONS[question].assumed;
+    return answerTo(question, answers);
   }
 
   function text(field) {

@@ -9,32 +9,37 @@ function dayKey(iso) {
   return [date.getFullYear(), ...[date.getMonth() + 1, date.getDate()].sort()].join('-');
 }
 
-/** Two lines: what the thing is, then what changes as its seller keeps the sheet up. */
+/** Three lines: what the thing is, what it cost, and what changes as its seller keeps the sheet up. */
 export function importKeyOf(item) {
-  const words = [item.title, item.brand, item.size, item.stockCode].map(plain);
-  const identity = [...words, item.cost, dayKey(item.purchasedAt)];
-  const standing = [plain(item.bin), item.askingPrice, item.soldPrice, dayKey(item.soldAt)];
-  return `${identity.join('|')}\n${[...standing, ...item.postings.map(({ market }) => market)].join('|')}`;
+  const thing = [...[item.title, item.brand, item.size, item.stockCode].map(plain), dayKey(item.purchasedAt)];
+  const markets = item.postings.map(({ market }) => market);
+  const standing = [plain(item.bin), item.askingPrice, item.soldPrice, dayKey(item.soldAt), ...markets];
+  return [thing.join('|'), item.cost, standing.join('|')].join('\n');
 }
 
-// Surest first. The first matters when a row of our export was copied, ID and all, to start a new item.
+const keyLines = (item, count) => item.importKey?.split('\n', count).join('\n');
+
+// Surest first. Each gives the key of an imported item, then of a stock item if that differs.
 const MATCHERS = [
-  (item) => item.id && `${item.id}|${plain(item.title)}`,
-  (item) => item.id,
-  (item) => item.importKey,
-  (item) => item.importKey?.split('\n')[0],
-  (item) => item.stockCode && `${plain(item.stockCode)}|${plain(item.title)}`,
+  // A row of our export may have been copied, ID and all, to start a new item.
+  [(item) => item.id && `${item.id}|${plain(item.title)}`],
+  [(item) => item.id],
+  [(item) => item.importKey],
+  [(item) => keyLines(item, 2)],
+  [(item) => item.stockCode && `${plain(item.stockCode)}|${plain(item.title)}`],
+  // A cost that was missing may have been filled in since.
+  [(item) => `${keyLines(item, 1)}\n0`, (held) => keyLines(held, 2)],
 ];
 
 /** Steps that return `{ fresh, known }`: the items that are new to `stock`, and those it has. */
 export function* duplicateSteps(items, stock) {
   const fresh = new Set(items);
   const unclaimed = new Set(stock);
-  for (const [pass, keyOf] of MATCHERS.entries()) {
+  for (const [pass, [keyOf, heldKeyOf = keyOf]] of MATCHERS.entries()) {
     if (fresh.size === 0 || unclaimed.size === 0) break;
     const byKey = new Map();
     for (const held of unclaimed) {
-      const key = keyOf(held);
+      const key = heldKeyOf(held);
       if (byKey.has(key)) byKey.get(key).push(held);
       else if (key) byKey.set(key, [held]);
       yield pass / MATCHERS.length;

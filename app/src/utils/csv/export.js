@@ -57,7 +57,7 @@ const COLUMNS = [
   ].map(ifSold),
   text('category'),
   column('condition', (item) => CONDITION_NAMES[item.condition] ?? ''),
-  ...['measurements', 'description', 'id'].map(text),
+  ...['measurements', 'description', 'id', 'updatedAt'].map(text),
 ];
 
 export const CSV_HEAD = UTF8_MARK + Papa.unparse([COLUMNS.map(({ name }) => name)]) + LINE_END;

@@ -2,7 +2,7 @@
 import { MARKETS } from '@flipwren/common/markets';
 
 /** When two columns fit one field, the header that comes earlier in `headers` wins. */
-const field = (name, kind, headers) => ({ name, kind, headers: [name, ...headers.split(', ')] });
+const field = (name, kind, headers) => ({ name, kind, headers: [name, ...(headers?.split(', ') ?? [])] });
 
 /** The field for a column that is headed by a marketplace, with a tick or date in each row. */
 export const marketField = (market) => `on:${market}`;
@@ -105,8 +105,9 @@ export const FIELDS = {
   ),
   isListed: field('Is listed', 'tick', 'is live'),
   isSold: field('Is sold', 'tick', 'has sold'),
-  soldFeeIsEstimate: field('Fee is an estimate', 'tick', 'fee is estimate'),
-  id: field('Flipwren ID', 'text', 'flipwren item id'),
+  soldFeeIsEstimate: field('Fee is an estimate', 'tick'),
+  id: field('Flipwren ID', 'text'),
+  updatedAt: field('Flipwren saved at', 'date'),
 };
 
 /** Headers that mean different things in different sheets. The cells below decide, else the first field. */

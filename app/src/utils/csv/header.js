@@ -8,6 +8,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 40;
 const TEXT_SEARCHED = 32_000;
 const LONGEST_NAME = 80;
+const TITLE_SCORE = 1000;
+const FIGURE = /^\W*\d/;
 const ASIDE = /\(.*\)|\[.*\]/;
 const OTHER_UNIT = /%|cents/i;
 const NEEDS_GROUP = /^(?:date|price|cost|amount|platform|marketplace)$/i;
@@ -23,7 +25,7 @@ const MEANINGS = new Map([
 
 /** The `fields` that a column of this name may hold, and the name's `rank` among rivals. */
 export function meaningOf(name) {
-  if (name.length > LONGEST_NAME) return undefined;
+  if (name === '' || name.length > LONGEST_NAME) return undefined;
   if (marketOf(name)) return { fields: [marketField(marketOf(name))], rank: 0 };
   const spelled = name.replace('#', ' number').replace('%', ' percent').replace(OTHER_CURRENCY, '');
   const plain = OTHER_UNIT.test(name) ? spelled : spelled.replace(ASIDE, '').replace(/usd\W*$/i, '');
@@ -34,8 +36,18 @@ export function meaningOf(name) {
 function scoreOf({ cells }) {
   const fields = cells.map((cell) => meaningOf(cleanText(cell))?.fields).filter(Boolean);
   const hasTitle = fields.some(([field]) => field === 'title' || field === 'description');
-  return (hasTitle ? 1000 : 0) + (hasTitle || fields.length > 1 ? fields.length : 0);
+  return (hasTitle ? TITLE_SCORE : 0) + (hasTitle || fields.length > 1 ? fields.length : 0);
 }
+
+// "eBay", "Sold" and "Box" are values as well as column names, and "Cost" or "Sold date" never is.
+const namesFigures = (cell) => {
+  const { fields = [] } = meaningOf(cleanText(cell)) ?? {};
+  return fields.length === 1 && ['amount', 'date'].includes(FIELDS[fields[0]].kind);
+};
+
+/** Whether a row holds no figure, and names a title column and a column of figures. */
+export const isPlainlyHeader = (row) =>
+  !row.cells.some((cell) => FIGURE.test(cell)) && row.cells.some(namesFigures) && scoreOf(row) > TITLE_SCORE;
 
 /** "Date" and "Price" under the group names "Purchase" and "Sale" become "Purchase Date", "Sale Price". */
 function namesOf(row, above) {
@@ -58,7 +70,9 @@ export function findHeader(text) {
     for (const batch of rowBatches(text.slice(0, TEXT_SEARCHED), delimiter)) {
       if (rows.push(...batch.rows) >= ROWS_SEARCHED) break;
     }
-    for (const row of rows.slice(0, ROWS_SEARCHED)) {
+    // The row after a header may be the real one, under group names. Any further down heads another table.
+    const first = rows.findIndex(isPlainlyHeader);
+    for (const row of rows.slice(0, first < 0 ? ROWS_SEARCHED : first + 2)) {
       const score = scoreOf(row);
       if (score > best.score) best = { score, delimiter, row, above: rows[row.number - 2] };
     }

@@ -61,3 +61,5 @@ export const QUESTIONS = {
     options: () => ({ latest: 'The row’s latest date', today: 'Today', ...LEAVE_OUT }),
   },
 };
+
+export const answerTo = (question, answers) => answers[question] ?? QUESTIONS[question].assumed;

@@ -46,7 +46,7 @@ export function itemsOfRow(row) {
   if (cost === null) row.notes.set('cost', title);
 
   const item = {
-    id,
+    ...(id && { id, updatedAt: row.date('updatedAt') }),
     title,
     cost: cost ?? 0,
     askingPrice: row.amount('askingPrice'),

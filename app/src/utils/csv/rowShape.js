@@ -1,5 +1,7 @@
 // Spots rows that aren't items at all, or whose cells have slid out of their columns.
 import { OUR_ID } from './fields.js';
+import { isPlainlyHeader } from './header.js';
+import { keyOf } from './words.js';
 
 const PERIOD =
   '(?:grand|sub|running|monthly|yearly|ytd|q[1-4]|\\d{4}|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
@@ -16,20 +18,31 @@ function isTotals(cells, titleIndex) {
   return labels.some((cell) => TOTALS.test(cell.trim())) && !cells.some((cell) => OUR_ID.test(cell));
 }
 
-/**
- * Why a row can't be read as an item, or null. `usualWidth` is how many cells most of the file's rows have, and
- * `titleIndex` is the title's column.
- */
-export function shapeProblem({ cells, broken }, { names, delimiter, spaced }, usualWidth, titleIndex) {
-  if (broken) return 'A quotation mark is out of place or never closed, or the row is far too long.';
-  if (isTotals(cells, titleIndex)) return 'It is a row of totals, not an item.';
-  if (names.every((name, index) => name === (cells[index] ?? '').trim()))
-    return 'It repeats the column names.';
+const hasSlid = (cells, { names, delimiter, spaced }, usualWidth) =>
+  cells.slice(names.length).some(isFilled) ||
+  (cells.length > Math.max(names.length, usualWidth) && !spaced && SPLIT_VALUE.test(cells.join(delimiter)));
 
-  const hasSlid =
-    cells.slice(names.length).some(isFilled) ||
-    (cells.length > Math.max(names.length, usualWidth) && !spaced && SPLIT_VALUE.test(cells.join(delimiter)));
-  if (!hasSlid) return null;
-  const mark = delimiter === '\t' ? 'a tab' : `“${delimiter}”`;
-  return `It has more cells than there are columns. Put quotation marks around a value with ${mark} in it.`;
+const asLine = (cells) => cells.map(keyOf).join(' ').trimEnd();
+
+/**
+ * Makes a function that is given each row in turn, and says why it can't be read as an item, or gives null.
+ * `usualWidth` is how many cells most of the file's rows have, and `titleIndex` is the title's column.
+ */
+export function shapeChecker(header, usualWidth, titleIndex) {
+  const mark = header.delimiter === '\t' ? 'a tab' : `“${header.delimiter}”`;
+  let inOtherTable = false;
+
+  return (row) => {
+    const { cells, broken } = row;
+    if (broken) return 'A quotation mark is out of place or never closed, or the row is far too long.';
+    if (isPlainlyHeader(row)) {
+      inOtherTable = asLine(cells) !== asLine(header.names);
+      if (!inOtherTable) return 'It repeats the column names.';
+    }
+    if (inOtherTable)
+      return 'It is in a second table, with other columns. Import that table as its own file.';
+    if (isTotals(cells, titleIndex)) return 'It is a row of totals, not an item.';
+    if (!hasSlid(cells, header, usualWidth)) return null;
+    return `It has more cells than there are columns. Put quotation marks around a value with ${mark} in it.`;
+  };
 }

@@ -86,7 +86,9 @@ export function readSale(row, item, status, listings) {
   // A formula often leaves $0.00 as the sold price of what hasn't sold, so that alone makes no sale.
   const saysSold = status === 'sold' || listings.soldOn || row.markets('soldMarket').known.length > 0;
   if (!price && !at && !saysSold) return null;
-  if (status && status !== 'sold') refuse('It has a sale, but its status says that it isn’t sold.');
+  if (['live', 'held'].includes(statusOf(row.value('status'))) || tickOf(row.value('isSold')) === 'no') {
+    refuse('It has a sale, but its status says that it isn’t sold.');
+  }
   return {
     soldPrice: price ?? priceForSale(row, item),
     soldAt: at ?? dateForSale(row, item, listings),
