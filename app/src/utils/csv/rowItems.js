@@ -7,7 +7,6 @@ import { livePlaces, readListings, readSale, readStatus } from './selling.js';
 import { conditionOf, folded, keyOf } from './words.js';
 
 const MOST_OF_ONE = 500;
-const NO_SALE = { soldAt: null, soldPrice: null, soldMarket: null, soldFee: null };
 
 function readCondition(row) {
   const cell = row.value('condition');
@@ -34,7 +33,7 @@ function costsOf(row, cost, quantity) {
     Object.keys(COST_OF).find((answer) => COST_OF[answer].test(row.nameOf('cost'))) ??
     row.ask('costOf', String(quantity));
   const costs = Array(quantity).fill(cost);
-  if (quantity === 1 || cost === 0 || covers() !== 'lot') return costs;
+  if (cost === 0 || covers() !== 'lot') return costs;
   return costs.map((_, index) => Math.floor(cost / quantity) + (index < cost % quantity ? 1 : 0));
 }
 
@@ -45,8 +44,10 @@ export function itemsOfRow(row) {
   const cost = row.amount('cost');
   if (cost === null) row.notes.set('cost', title);
 
+  // Every field is here from the start, since an object that grows is several times slower to build.
   const item = {
-    ...(id && { id, updatedAt: row.date('updatedAt') }),
+    id,
+    updatedAt: id && row.date('updatedAt'),
     title,
     cost: cost ?? 0,
     askingPrice: row.amount('askingPrice'),
@@ -60,6 +61,16 @@ export function itemsOfRow(row) {
     condition: readCondition(row),
     measurements: row.text('measurements'),
     description: row.text('description'),
+    postings: [],
+    soldAt: null,
+    soldPrice: null,
+    soldMarket: null,
+    soldFee: null,
+    soldFeeIsEstimate: false,
+    soldShipping: 0,
+    soldOtherCosts: 0,
+    state: null,
+    importKey: null,
   };
   const status = readStatus(row);
   const listings = readListings(row);
@@ -69,7 +80,12 @@ export function itemsOfRow(row) {
   const removed = Boolean(sale) && !id;
   if (removed && places.some(({ market }) => market !== sale.soldMarket)) row.notes.set('takenDown', title);
 
-  Object.assign(item, sale ?? NO_SALE, { postings: places.map((place) => ({ ...place, removed })) });
-  Object.assign(item, { state: stateOf(item), importKey: importKeyOf(item) });
-  return costsOf(row, item.cost, readQuantity(row, Boolean(sale))).map((share) => ({ ...item, cost: share }));
+  Object.assign(item, sale);
+  item.postings = places.map(({ market, postedAt }) => ({ market, postedAt, removed }));
+  item.state = stateOf(item);
+  item.importKey = importKeyOf(item);
+  const quantity = readQuantity(row, Boolean(sale));
+  return quantity === 1
+    ? [item]
+    : costsOf(row, item.cost, quantity).map((share) => ({ ...item, cost: share }));
 }

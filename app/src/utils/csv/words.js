@@ -50,6 +50,8 @@ export const marketOf = vocabulary(
 
 /** The marketplaces named in "eBay, Posh & Whatnot", and the names that aren't ours. */
 export function marketsOf(text) {
+  const only = text && marketOf(text);
+  if (!text || only) return { known: only ? [only] : [], unknown: [] };
   const names = text
     .split(LIST_MARKS)
     .map((name) => name.trim())
