@@ -30,6 +30,8 @@ export default function useStockView(items) {
     ...choices,
     state: choices.state ?? 'draft',
     found,
+    /** Changes when the seller asks for another list, and not when an item in it changes. */
+    asked: JSON.stringify({ ...choices, query }),
     firstWithItems,
     narrowed: Boolean(query.trim() || market || stillListed),
     choose,

@@ -1,5 +1,5 @@
 // The Sold summary: what a sale made, and where the item must still be taken down.
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Button from '../components/Button';
@@ -11,13 +11,11 @@ import SaleLines from '../components/sold/SaleLines';
 import SoldHead from '../components/sold/SoldHead';
 import TakeDownCard from '../components/sold/TakeDownCard';
 import { Size } from '../constants/theme';
-import useAccount from '../hooks/useAccount';
 import useHeaderAction from '../hooks/useHeaderAction';
 import useUndoSale from '../hooks/useUndoSale';
 import { binName } from '../utils/stockSearch';
 
 function SoldSummary({ item }) {
-  const { ebay } = useAccount();
   const navigation = useNavigation();
   const compact = useWindowDimensions().height < Size.tallScreen;
   const { id: itemId, soldAt } = item;
@@ -27,11 +25,6 @@ function SoldSummary({ item }) {
       if (!soldAt) navigation.popTo('Item', { itemId });
     }, [navigation, itemId, soldAt]),
   );
-  const isNews = item.ebay?.news === 'sold';
-  useEffect(() => {
-    // If this isn't stored, the notice in Inventory only stays a while longer.
-    if (isNews) ebay.dismissNews([itemId]).catch(() => {});
-  }, [ebay, itemId, isNews]);
   if (!soldAt) return <Screen />;
 
   // On a short screen the checklist comes first, or Done would be tapped without it being seen.

@@ -43,16 +43,19 @@ export function createSales(account) {
 
   /** A listing that the app published is let go only once eBay has ended it, or the seller says it has. */
   async function endPublishedListing(itemId, { alreadyEnded } = {}) {
+    if (alreadyEnded) return;
     await records.allLoaded;
-    const item = records.get('items', itemId);
     // A publish whose reply was lost may be live without a posting to show for it.
-    const mayBeUp =
-      item && (openPostings(item).some(isPublishedByApp) || records.settings().ebayInDoubt?.includes(itemId));
-    if (alreadyEnded || !mayBeUp) return;
-    await account.ebay.endListing(itemId).catch((cause) => {
+    const isInDoubt = () => records.settings().ebayInDoubt?.includes(itemId);
+    try {
+      if (isInDoubt()) await account.ebay.readListing(itemId);
+      const item = records.get('items', itemId);
+      if (isInDoubt() || (item && openPostings(item).some(isPublishedByApp)))
+        await account.ebay.endListing(itemId);
+    } catch (cause) {
       if (['SIGNED_OUT', 'NOT_SAVED'].includes(cause.code) || cause.field === 'sold') throw cause;
       throw new UserError(messageFor(cause), { code: 'STILL_ON_EBAY', cause });
-    });
+    }
   }
 
   async function setRemoved(itemId, market, removed, options) {

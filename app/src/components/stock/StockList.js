@@ -1,5 +1,5 @@
 // The inventory's rows under its search bar and segments. Pulling down asks eBay for new sales.
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Spacing } from '../../constants/theme';
@@ -22,6 +22,8 @@ import StockRow from './StockRow';
 import StockSearchBar from './StockSearchBar';
 import TakeDownBanner from './TakeDownBanner';
 
+const SCREENFUL = 7;
+
 const renderItem = ({ item }) => <StockRow item={item} />;
 
 export default function StockList({ items, view }) {
@@ -30,12 +32,14 @@ export default function StockList({ items, view }) {
   const online = useOnline();
   const { news, signInEnded } = useStore(ebay.store);
   const waiting = useStore(sales.store, (takeDowns) => takeDowns.waiting);
-  const { state, order, market, stillListed, query, found } = view;
+  const { state, order, market, stillListed, asked, found } = view;
 
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [state, order, market, stillListed, query]);
+  }, [asked]);
+  // The list holds five screens of rows. Swapping them all at once would be most of a keystroke's time.
+  const rows = useDeferredValue(asked) === asked ? found[state] : found[state].slice(0, SCREENFUL);
 
   const refresh = useAction(() =>
     online ? ebay.syncSales() : toast('You’re offline. Your inventory still works.'),
@@ -74,7 +78,7 @@ export default function StockList({ items, view }) {
       <Screen
         scrollRef={list}
         list={{
-          data: found[state],
+          data: rows,
           renderItem,
           keyboardDismissMode: 'on-drag',
           refreshing: refresh.busy,
