@@ -18,8 +18,10 @@ async function screenshot(page, file) {
   });
 }
 
-/** Runs in the page, and gives the function that undoes it. Spares icons, and what the app caps: tabs and display type. */
+/** Runs in the page, and gives the function that undoes it. Spares icons and display type, which the app caps. */
 function enlargeText(factor) {
+  // A phone doesn't scale the tab bar, the header, or text that has `allowFontScaling` off.
+  const unscaled = 'a[role=tab], h1[aria-level="1"], [data-testid=fixed-size]';
   const enlarged = [...document.querySelectorAll('[dir=auto], [dir=auto] *, input, textarea')]
     .map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
@@ -33,7 +35,7 @@ function enlargeText(factor) {
     })
     .filter(
       ({ element, fontFamily, size }) =>
-        size < 34 && !/ionicons/i.test(fontFamily) && !element.closest('a[role=tab]'),
+        size < 34 && !/ionicons/i.test(fontFamily) && !element.closest(unscaled),
     );
   for (const { element, size, line } of enlarged) {
     Object.assign(element.style, {
