@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { photosOfKind } from '../utils/listingPhotos';
@@ -19,7 +20,9 @@ export default function useListingWrite(item, askForPhoto) {
     if (listings.writes.getState()[item.id]?.running) return;
     if (photosOfKind(item, 'front').length === 0) return askForPhoto('front');
     const failure = await listings.write(item.id);
-    if (!failure) toast('Listing written');
+    // In the editor the result is there to be seen, and a toast would cover what is left to confirm.
+    const say = navigation.isFocused() ? AccessibilityInfo.announceForAccessibility : toast;
+    if (!failure) say('Listing written');
     if (failure?.code === 'FREE_LIMIT' && navigation.isFocused())
       navigation.navigate('Paywall', { reason: 'listings' });
   }

@@ -14,30 +14,26 @@ export default function GuideStep({ number, step, onEdit, children }) {
   const { label, note, remark, problem, texts, limit, photos } = step;
   const [done, setDone] = useState(false);
   const tick = () => setDone(true);
-  const advice = [remark, note].filter(Boolean).join(' ');
   const text = texts.length === 1 ? texts[0] : null;
+  const count = text && limit && `${text.length} of ${limit} characters.`;
+  const advice = [count, remark, note].filter(Boolean).join(' ');
 
   return (
     <Card snug role="listitem" aria-label={`Step ${number}: ${label}`}>
-      <Row>
-        <View style={[styles.number, done && styles.done]}>
-          {done ? (
-            <Icon name="checkmark" size="sm" tone="onDark" />
-          ) : (
-            <Txt variant="label" tone="accent">
-              {number}
-            </Txt>
-          )}
-        </View>
-        <Row wrap style={styles.heading}>
+      <Row wrap>
+        <Row style={styles.label}>
+          <View style={[styles.number, done && styles.done]}>
+            {done ? (
+              <Icon name="checkmark" size="sm" tone="onDark" />
+            ) : (
+              <Txt variant="label" tone="accent">
+                {number}
+              </Txt>
+            )}
+          </View>
           <Txt bold role="heading" aria-level={2} style={styles.label}>
             {label}
           </Txt>
-          {text && limit ? (
-            <Txt variant="caption" tone="muted">
-              {text.length} / {limit}
-            </Txt>
-          ) : null}
         </Row>
         {text ? (
           <CopyButton
@@ -93,8 +89,7 @@ const styles = StyleSheet.create({
     backgroundColor: Tones.accent.backgroundColor,
   },
   done: { backgroundColor: Colors.good },
-  heading: { flex: 1, rowGap: 0, alignItems: 'baseline' },
-  label: { maxWidth: '100%' },
-  copy: { marginVertical: -Spacing.snug, marginRight: -Spacing.xs },
+  label: { flexShrink: 1, maxWidth: '100%' },
+  copy: { marginLeft: 'auto', marginVertical: -Spacing.snug, marginRight: -Spacing.xs },
   text: { padding: Spacing.snug, overflow: 'hidden', borderRadius: Radius.md, backgroundColor: Colors.well },
 });

@@ -1,5 +1,6 @@
 // The editor's footer: copy for a marketplace or publish to eBay, under the reason when neither can be done yet.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import useOnline from '../../hooks/useOnline';
 import useUser from '../../hooks/useUser';
@@ -37,7 +38,7 @@ export default function PostActions({ item }) {
           {note}
         </Txt>
       ) : null}
-      <Row wrap>
+      <Row style={styles.buttons}>
         <Button
           grow
           variant="outline"
@@ -56,3 +57,7 @@ export default function PostActions({ item }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: 'stretch' },
+});

@@ -22,13 +22,14 @@ export default function SaleFields({ editor }) {
   const price = useTypedValue(item.askingPrice, AS_CENTS, (cents) =>
     edit((latest) => withField(latest, 'askingPrice', cents)),
   );
+  const isFlagged = item.needsConfirm.includes('price');
   return (
     <>
-      <Row top>
+      <Row top style={isFlagged && styles.level}>
         <ConditionField editor={editor} style={styles.half} />
         <MoneyField
           label={FIELD_LABELS.price}
-          flagged={item.needsConfirm.includes('price')}
+          flagged={isFlagged}
           error={priceProblem(price.value, { optional: true })}
           style={styles.half}
           {...price}
@@ -47,4 +48,6 @@ export default function SaleFields({ editor }) {
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
+  // On a narrow phone the price's badge takes a line of its own.
+  level: { alignItems: 'flex-end' },
 });
