@@ -34,7 +34,7 @@ function send(res, { status, headers, body }) {
  * `delayMs`; `until`, a promise to wait for; `failure`, which is 'hang', 'drop' or a key of FAILURE_REPLIES;
  * `answer`, an object to give; or `reply`, a raw `{ status, headers, body }`.
  */
-async function startVisionStandIn({ answers, port = 0 }) {
+async function startVisionStandIn({ answers }) {
   const requests = [];
   let script = [];
   let switches = NO_SWITCHES;
@@ -64,7 +64,7 @@ async function startVisionStandIn({ answers, port = 0 }) {
   const server = http.createServer((req, res) =>
     handle(req, res).catch((error) => send(res, hostError(500, error.message))),
   );
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
     url: `http://127.0.0.1:${server.address().port}/v1`,

@@ -3,6 +3,7 @@ const assert = require('node:assert/strict');
 const { after, before, beforeEach, test } = require('node:test');
 const { crc32 } = require('node:zlib');
 const sharp = require('sharp');
+const { normalisePhoto } = require('../services/photos');
 const { assertRefused } = require('./support/assertions');
 const { sendCheck } = require('./support/client');
 const { picture } = require('./support/fixtures');
@@ -98,9 +99,15 @@ test('GPS and all other metadata are removed', async () => {
   assert.deepEqual([seen.exif, seen.xmp, seen.bytes.includes('home-address')], [undefined, undefined, false]);
 });
 
-test('a 12-megapixel photo is shrunk to 1024 pixels', async () => {
-  const { width, height } = await asTheModelSees(picture(3000, 4000).jpeg());
-  assert.deepEqual([width, height], [768, 1024]);
+test('photos of 12 and 48 megapixels are shrunk to 1024 pixels', async () => {
+  for (const scale of [1, 2]) {
+    const { width, height } = await asTheModelSees(picture(3000 * scale, 4000 * scale).jpeg());
+    assert.deepEqual([width, height], [768, 1024]);
+  }
+});
+
+test('a photo whose caller has gone is not converted', async () => {
+  await assert.rejects(normalisePhoto(marked, 1024, AbortSignal.abort()), { name: 'AbortError' });
 });
 
 test('an empty file, HEIC and other kinds of file are refused by name', async () => {
