@@ -100,3 +100,18 @@ test('a webcam’s photo gets an answer that is marked as a sample, and is kept 
   expect(photos).toHaveLength(2);
   expect(await phone.storedPhotos(user)).toEqual(photos.sort());
 });
+
+test('a snap in the camera’s very first moment holds the item, not a black frame', async ({
+  page,
+  openApp,
+}) => {
+  await page.addInitScript(() => {
+    const tapping = setInterval(() => {
+      if (document.querySelector('[aria-modal]')) clearInterval(tapping);
+      else document.querySelector('[aria-label="Take photo"]')?.click();
+    });
+  });
+  await openApp();
+  await enterTagPrice(page, '3');
+  await expect(page.getByText('Red plaid flannel shirt', { exact: true }).first()).toBeVisible();
+});

@@ -1,4 +1,5 @@
 // The dev entry in a browser: the twins, the sample camera and the dev controls.
+import { holdVideosUntilFirstFrame } from './browser/firstFrame';
 import { camera, library, offerSamplePictures } from './browser/samplePictures';
 import { createBrowserServices } from './browser/services';
 import { mountControls } from './controls/mountControls';
@@ -7,6 +8,7 @@ import { seedAccount } from './seeding';
 
 export function setUp() {
   const services = withDevParts(createBrowserServices());
+  holdVideosUntilFirstFrame();
   offerSamplePictures();
   mountControls(services);
   // How browser tests, benchmarks and the console reach what the dev controls do.
