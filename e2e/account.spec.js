@@ -49,6 +49,29 @@ test('a mailed code makes the account, and a password set afterwards signs in to
   await expect(button(page, 'Marketplaces Vinted')).toBeVisible();
 });
 
+test('setting a password long after signing in asks for a new code, and stays signed in', async ({
+  page,
+  openApp,
+  stack,
+}) => {
+  const { user } = await openApp();
+  await stack.db.query("UPDATE sign_ins SET created_at = now() - interval '1 day' WHERE user_id = $1", [
+    user.id,
+  ]);
+  await openTab(page, 'Settings');
+  await button(page, 'Set a password').click();
+  await page.getByLabel('New password').fill(password);
+  await button(page, 'Save').click();
+  await page.getByLabel('Six-digit code').waitFor();
+  await page.getByLabel('Six-digit code').fill(stack.inbox.codeFor(user.email));
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Change password')).toBeVisible();
+  await page.reload();
+  await snap(page, '3');
+  await expect(verdictOf(page)).toHaveText('Buy');
+});
+
 test("Settings change the marketplaces and the seller's own fee", async ({ page, openApp }) => {
   await openApp();
   await openTab(page, 'Settings');

@@ -27,12 +27,13 @@ const FEATURES = {
   stockFiles: createStockFiles,
 };
 
-export function openAccount(services, { user, token, onUser, onSignedOut }) {
+export function openAccount(services, { user, token: firstToken, onUser, onSignedOut }) {
   const storage = createRecordStorage(services.storage, user.id);
   const photos = services.photoFolder(user.id);
   const records = createRecords(storage, photos);
   const userStore = createStore(() => user);
   userStore.subscribe(onUser);
+  let token = firstToken;
 
   /** Calls the server as this user, and takes in the fresh `user` that many replies carry. */
   async function call(method, path, options) {
@@ -54,6 +55,7 @@ export function openAccount(services, { user, token, onUser, onSignedOut }) {
   for (const [name, create] of Object.entries(FEATURES)) account[name] = create(account);
   const stops = Object.keys(FEATURES).map((name) => account[name].start?.());
 
+  account.replaceToken = (next) => void (token = next);
   account.close = () => Promise.allSettled([...stops.map((stop) => stop?.()), records.close()]);
   account.erase = () => Promise.all([storage.erase(), photos.destroy()]);
   return account;

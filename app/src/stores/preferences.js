@@ -1,5 +1,5 @@
-// The seller's settings on this phone, and their password on the server.
-export function createPreferences({ records, userStore, call }) {
+// The seller's settings on this phone.
+export function createPreferences({ records }) {
   const revise = (fieldsFor) =>
     records.changeEarly((draft) =>
       draft.put('settings', { ...records.settings(), ...fieldsFor(records.settings()) }),
@@ -11,10 +11,5 @@ export function createPreferences({ records, userStore, call }) {
       ownFees: fee ? { ...others, [market]: fee } : others,
     }));
 
-  async function setPassword(body) {
-    await call('PUT', '/account/password', { body });
-    userStore.setState({ hasPassword: true });
-  }
-
-  return { save: (fields) => revise(() => fields), setOwnFee, setPassword };
+  return { save: (fields) => revise(() => fields), setOwnFee };
 }

@@ -41,16 +41,29 @@ export function createSession(services) {
     return store.setState({ restored: true });
   }
 
-  async function signIn({ email, password, code }) {
+  function logIn({ email, password, code }) {
     const proof = password === undefined ? { code: cleanCode(code) } : { password };
-    const { token, user } = await api.send('POST', '/auth/login', {
-      body: { email: cleanEmail(email), ...proof },
-    });
+    return api.send('POST', '/auth/login', { body: { email: cleanEmail(email), ...proof } });
+  }
+
+  async function signIn(credentials) {
+    const { token, user } = await logIn(credentials);
     // With the old user gone first, an interrupted sign-in can't pair one account's token with another's data.
     await storage.multiRemove([USER_KEY]);
     await keychain.save(token);
     await rememberUser(user);
     open(user, token);
+  }
+
+  /** The server wants the current password or a recent code. A `code` given here renews the sign-in in place. */
+  async function setPassword({ code, ...body }) {
+    const { account } = store.getState();
+    if (code) {
+      const { token } = await logIn({ email: account.userStore.getState().email, code });
+      await keychain.save(token);
+      account.replaceToken(token);
+    }
+    await account.call('PUT', '/account/password', { body });
   }
 
   function signOut() {
@@ -74,5 +87,5 @@ export function createSession(services) {
 
   const requestCode = (email) => api.send('POST', '/auth/code', { body: { email: cleanEmail(email) } });
 
-  return { store, restore, requestCode, signIn, signOut, deleteAccount };
+  return { store, restore, requestCode, signIn, setPassword, signOut, deleteAccount };
 }

@@ -5,9 +5,9 @@ import useForm from '../../hooks/useForm';
 import usePrompts from '../../hooks/usePrompts';
 import useSession from '../../hooks/useSession';
 import Button from '../Button';
-import Field from '../Field';
 import Notice from '../Notice';
 import Row from '../Row';
+import CodeField from './CodeField';
 
 export default function CodeForm({ email, onBack }) {
   const session = useSession();
@@ -24,14 +24,7 @@ export default function CodeForm({ email, onBack }) {
 
   return (
     <>
-      <Field
-        label="Six-digit code"
-        hint={`Sent to ${email}. It works for 10 minutes.`}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        {...form.field('code')}
-      />
+      <CodeField email={email} {...form.field('code')} />
       <Notice error={form.failure} />
       <Button title="Sign in" busy={form.busy} onPress={form.submit} />
       <Row spread wrap>

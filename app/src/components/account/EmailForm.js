@@ -5,6 +5,7 @@ import useSession from '../../hooks/useSession';
 import Button from '../Button';
 import Field from '../Field';
 import Notice from '../Notice';
+import PasswordField from './PasswordField';
 
 export default function EmailForm({ email: firstEmail, onCodeSent }) {
   const session = useSession();
@@ -33,12 +34,9 @@ export default function EmailForm({ email: firstEmail, onCodeSent }) {
         {...form.field('email')}
       />
       {byPassword ? (
-        <Field
+        <PasswordField
           label="Password"
           hint="Forgot it? Sign in with a code, then set a new one in Settings."
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="current-password"
           {...form.field('password')}
         />
       ) : null}

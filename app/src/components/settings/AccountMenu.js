@@ -55,11 +55,7 @@ export default function AccountMenu() {
         />
       </Menu>
       {settingPassword ? (
-        <PasswordSheet
-          title={passwordTitle}
-          hasPassword={hasPassword}
-          onClose={() => setSettingPassword(false)}
-        />
+        <PasswordSheet title={passwordTitle} onClose={() => setSettingPassword(false)} />
       ) : null}
     </>
   );
