@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { sortStock, USUAL_ORDER } from '../utils/stockOrder';
 import { findStock } from '../utils/stockSearch';
@@ -13,9 +13,7 @@ export default function useStockView(items) {
   const [choices, setChoices] = useState({ state: null, order: USUAL_ORDER, ...NO_FILTERS });
   const choose = useCallback((changes) => setChoices((before) => ({ ...before, ...changes })), []);
   const showOnly = useCallback((changes) => choose({ ...NO_FILTERS, ...changes }), [choose]);
-  const { order, market, stillListed } = choices;
-  // The typed letter shows at once, and the list follows.
-  const query = useDeferredValue(choices.query);
+  const { order, query, market, stillListed } = choices;
   const sorted = useMemo(() => sortStock(items ?? [], order), [items, order]);
   const found = useMemo(
     () => findStock(sorted, { query, market, stillListed }),
@@ -31,7 +29,7 @@ export default function useStockView(items) {
     state: choices.state ?? 'draft',
     found,
     /** Changes when the seller asks for another list, and not when an item in it changes. */
-    asked: JSON.stringify({ ...choices, query }),
+    asked: choices,
     firstWithItems,
     narrowed: Boolean(query.trim() || market || stillListed),
     choose,
