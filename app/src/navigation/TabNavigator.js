@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
-import { Colors, FontSize, Size } from '../constants/theme';
+import { Colors, FontSize, Size, Spacing } from '../constants/theme';
 import useEbayNews from '../hooks/useEbayNews';
 import useReminderTaps from '../hooks/useReminderTaps';
 import useSetAsideReport from '../hooks/useSetAsideReport';
@@ -21,6 +21,12 @@ const TABS = [
   ['Inventory', InventoryScreen, 'shirt'],
   ['Settings', SettingsScreen, 'settings'],
 ];
+
+const NEWS_DOT = {
+  tabBarBadge: '',
+  tabBarBadgeStyle: { minWidth: Spacing.snug, height: Spacing.snug },
+  tabBarAccessibilityLabel: 'Inventory, news from eBay',
+};
 
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
@@ -48,7 +54,7 @@ export default function TabNavigator() {
           options={{
             headerShown: name !== 'Check',
             tabBarAccessibilityLabel: name,
-            tabBarBadge: name === 'Inventory' && newSales > 0 ? newSales : undefined,
+            ...(name === 'Inventory' && newSales > 0 && NEWS_DOT),
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size="lg" tone={focused ? 'accent' : 'muted'} />
             ),
