@@ -7,6 +7,9 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Spacing } from '../constants/theme';
 
+// A `gap` would belong to no row, and when FlatList's window ends in one it mounts every row above.
+const RowGap = () => <View style={styles.rowGap} />;
+
 export default function Screen({ list, footer, headerless, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
@@ -14,7 +17,11 @@ export default function Screen({ list, footer, headerless, scrollRef, children }
   const scrolling = {
     ref: scrollRef,
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: [styles.content, !footer && { paddingBottom: Spacing.md + homeBar }],
+    contentContainerStyle: [
+      styles.content,
+      !list && styles.spaced,
+      !footer && { paddingBottom: Spacing.md + homeBar },
+    ],
   };
 
   return (
@@ -30,6 +37,8 @@ export default function Screen({ list, footer, headerless, scrollRef, children }
           maxToRenderPerBatch={6}
           windowSize={5}
           ListHeaderComponent={children ? <View style={styles.heading}>{children}</View> : null}
+          ItemSeparatorComponent={RowGap}
+          ListFooterComponentStyle={styles.listFooter}
           {...list}
         />
       ) : (
@@ -46,8 +55,11 @@ export default function Screen({ list, footer, headerless, scrollRef, children }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: Colors.page },
-  content: { flexGrow: 1, gap: Spacing.snug, padding: Spacing.md },
-  heading: { gap: Spacing.snug },
+  content: { flexGrow: 1, padding: Spacing.md },
+  spaced: { gap: Spacing.snug },
+  rowGap: { height: Spacing.snug },
+  listFooter: { paddingTop: Spacing.snug },
+  heading: { gap: Spacing.snug, paddingBottom: Spacing.snug },
   footer: {
     gap: Spacing.sm,
     paddingHorizontal: Spacing.md,

@@ -12,7 +12,7 @@ import HaulRow from './HaulRow';
 import HaulTotals from './HaulTotals';
 
 export default function HaulList({ haul, items, empty, below }) {
-  const { hauls } = useAccount();
+  const { hauls, sales } = useAccount();
   const { choose } = usePrompts();
   const settings = useSettings();
   const [editing, setEditing] = useState(null);
@@ -26,7 +26,7 @@ export default function HaulList({ haul, items, empty, below }) {
       message: titleOf(item),
       choices: [
         ...(item.state === 'draft'
-          ? [{ title: 'I didn’t buy it: delete it', variant: 'danger', value: hauls.putBack }]
+          ? [{ title: 'I didn’t buy it: delete it', variant: 'danger', value: sales.deleteItem }]
           : []),
         { title: 'Keep it in Inventory', variant: 'outline', value: hauls.takeOut },
       ],
