@@ -1,4 +1,4 @@
-const { test, expect, expectAccessible } = require('./support');
+const { test, expect, expectAccessible, posting } = require('./support');
 const { listedShirt, soldShirt, partsOf } = require('./support/inventory');
 
 async function openOffline(page, openApp, item) {
@@ -119,4 +119,22 @@ test('the checklist links to the marketplace', async ({ page, openApp }) => {
   await expect
     .poll(() => page.evaluate(() => window.openedUrl))
     .toBe('https://www.mercari.com/mypage/listings/active/');
+});
+
+test('offline, a listing that the app published is ticked only on the seller’s word', async ({
+  page,
+  openApp,
+}) => {
+  const { button, tick, dialog } = partsOf(page);
+  const postings = [posting('ebay', { externalId: '1100' })];
+  await openOffline(page, openApp, soldShirt([], { soldMarket: 'depop', postings }));
+  await button('End listing on eBay').click();
+  await expect(dialog).toContainText('Buyers may still see it.');
+  await expectAccessible(page);
+  await button('Cancel').click();
+  await expect(tick('eBay')).not.toBeChecked();
+
+  await tick('eBay').click();
+  await button('I ended it myself').click();
+  await expect(tick('eBay')).toBeChecked();
 });
