@@ -1,10 +1,12 @@
 // Chromium calls a camera's video ready a moment before it can be drawn, and a photo taken then is black.
 // expo-camera goes by `readyState`, so on this page that waits for the first frame.
 function hasFrame(video) {
-  const probe = new OffscreenCanvas(1, 1).getContext('2d');
-  probe.drawImage(video, 0, 0);
-  const [, , , alpha] = probe.getImageData(0, 0, 1, 1).data;
-  return alpha > 0;
+  try {
+    new VideoFrame(video).close();
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export function holdVideosUntilFirstFrame() {
