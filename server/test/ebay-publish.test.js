@@ -199,7 +199,7 @@ test("eBay's own refusal comes in plain words beside its field", async () => {
   const { item } = await newItem({ title: 'Replica jacket' });
   assert.equal(
     await assertRefused(item.publish(), 'title'),
-    'eBay says: Cannot revise listing. The title may contain improper words.',
+    'eBay says: The title may contain improper words.',
   );
 });
 

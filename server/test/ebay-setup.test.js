@@ -2,6 +2,7 @@
 const assert = require('node:assert/strict');
 const { after, before, beforeEach, test } = require('node:test');
 const { CHOICES, dataOf, startEbayServer } = require('./support/ebay');
+const { startTestServer } = require('./support/harness');
 
 let server;
 let ebay;
@@ -134,4 +135,22 @@ test("eBay's empty replies are empty lists, also after its application token has
     conditions: [],
   });
   assert.equal((await api.get('/ebay/categories/1').expect(422)).body.field, 'category');
+});
+
+test("one user can't spend the taxonomy allowance, and what is cached stays open to them", async () => {
+  const { api, user } = await server.signIn();
+  await api.get('/ebay/categories?q=a+mug').expect(200);
+  const { attempts, limits } = server.parts;
+  for (let spent = 1; spent < limits.attempts.ebayLookups.points; spent += 1)
+    await attempts.spend('ebayLookups', user.id);
+  await api.get('/ebay/categories?q=another+mug').expect(429);
+  await api.get('/ebay/categories?q=a+mug').expect(200);
+});
+
+test('a server without eBay keys says so', async (t) => {
+  const plain = await startTestServer();
+  t.after(plain.close);
+  const { api, user } = await plain.signIn();
+  assert.equal(user.ebayAvailable, false);
+  assert.match((await api.post('/ebay/connect').send({}).expect(404)).body.message, /not set up/);
 });

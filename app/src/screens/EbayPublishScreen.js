@@ -1,7 +1,6 @@
 // eBay publish: connects and sets up if need be, then reviews and publishes, revises or ends the listing.
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
 import Published from '../components/ebay/Published';
 import ReviewForm from '../components/ebay/ReviewForm';
 import WaitForEbay from '../components/ebay/WaitForEbay';
@@ -10,6 +9,7 @@ import EmptyState from '../components/EmptyState';
 import WithItem from '../components/item/WithItem';
 import Screen from '../components/Screen';
 import useAccount from '../hooks/useAccount';
+import useListing from '../hooks/useListing';
 import useRemote from '../hooks/useRemote';
 import { whyBlocked } from '../utils/readiness';
 
@@ -43,7 +43,7 @@ function Listing({ item, setup }) {
 
 function PublishItem({ item: stored }) {
   const navigation = useNavigation();
-  const item = useStore(useAccount().listings.unsaved, (unsaved) => unsaved[stored.id]?.item) ?? stored;
+  const { item } = useListing(stored.id);
   const blocked = whyBlocked(item) ?? (item.photos.length === 0 ? 'eBay needs at least one photo.' : null);
   if (!blocked)
     return <WithSeller action="Publish">{(setup) => <Listing item={item} setup={setup} />}</WithSeller>;

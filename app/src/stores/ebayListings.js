@@ -95,7 +95,9 @@ export function createEbayListings({ records, photos, services }, call) {
       const wasInDoubt = records.settings().ebayInDoubt?.includes(itemId);
       await setInDoubt(itemId, true);
       const published = await call('POST', path, { body }).catch(async (error) => {
-        if (!wasInDoubt && NOTHING_PUBLISHED.includes(error.code)) await setInDoubt(itemId, false);
+        const mayBeLive = !NOTHING_PUBLISHED.includes(error.code);
+        if (mayBeLive) await change(itemId, (item) => withChoicesPinned(item, listing, category));
+        else if (!wasInDoubt) await setInDoubt(itemId, false);
         throw error;
       });
       await change(itemId, (item, now) => {

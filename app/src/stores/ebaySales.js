@@ -36,7 +36,7 @@ export function createEbaySales({ records, userStore, connection }, { store, cal
   }
 
   // The next return to the app tries again.
-  const syncQuietly = () => syncInTurn({ lookBack: false }).catch(() => {});
+  const syncQuietly = (options = {}) => syncInTurn(options).catch(() => {});
 
   function followNews(state, before) {
     const hasNews = (item) => Boolean(item?.ebay?.news);
@@ -61,7 +61,9 @@ export function createEbaySales({ records, userStore, connection }, { store, cal
     const stops = [
       records.store.subscribe(followNews),
       connection.onWake(syncQuietly),
-      userStore.subscribe((user, before) => user.ebayConnected && !before.ebayConnected && syncQuietly()),
+      userStore.subscribe(
+        (user, before) => user.ebayConnected && !before.ebayConnected && syncQuietly({ lookBack: true }),
+      ),
     ];
     syncQuietly();
     return () => stops.forEach((stop) => stop());

@@ -39,7 +39,7 @@ function plainText({ message = '', longMessage = '' }) {
   return (longMessage.length > message.length ? longMessage : message)
     .replace(/<[^<>]*>/g, ' ')
     .replace(/\s+/g, ' ')
-    .replace(/^A user error has occurred\. ?/i, '')
+    .replace(/^(A user error has occurred|Cannot revise listing)\. ?/i, '')
     .trim();
 }
 

@@ -1,6 +1,6 @@
 // The category's item specifics. Those that are optional and empty stay folded away.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { aspectField } from '@flipwren/common/ebay/aspects';
 import { counted } from '../../services/formats';
 import Button from '../Button';
@@ -9,8 +9,11 @@ import Row from '../Row';
 import AspectSheet from './AspectSheet';
 import PickerField from './PickerField';
 
+const LARGE_TEXT = 1.2;
+
 export default function AspectFields({ review }) {
   const [unfolded, setUnfolded] = useState(false);
+  const twoAbreast = useWindowDimensions().fontScale < LARGE_TEXT;
   const { aspects } = review.rules;
   const answers = review.listing.aspects;
   if (aspects.length === 0) return null;
@@ -32,7 +35,7 @@ export default function AspectFields({ review }) {
               value={value}
               needed={aspect.required}
               error={review.errorFor(field, { isBlank: !value })}
-              style={styles.half}
+              style={twoAbreast ? styles.half : styles.whole}
               sheet={(close) => (
                 <AspectSheet
                   aspect={aspect}
@@ -58,4 +61,5 @@ export default function AspectFields({ review }) {
 
 const styles = StyleSheet.create({
   half: { flexGrow: 1, flexBasis: '40%' },
+  whole: { flexBasis: '100%' },
 });

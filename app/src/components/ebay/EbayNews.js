@@ -17,7 +17,7 @@ function questionAbout(item) {
       choices: [{ title: 'Got it', value: 'keep' }],
     };
   }
-  if (!item.soldAt) {
+  if (item.soldMarket !== 'ebay') {
     return {
       message: 'The order ended its eBay listing. Publish it again to keep selling it there.',
       choices: [{ title: 'Got it', value: 'keep' }],

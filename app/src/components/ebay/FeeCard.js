@@ -22,7 +22,7 @@ function Line({ text, children }) {
 function listingFeeText({ listingFee, feeIsUnavailable, preparing }) {
   if (listingFee !== null) return listingFee === 0 ? 'Free' : dollars(-listingFee);
   if (preparing) return 'Asking eBay…';
-  return feeIsUnavailable ? 'eBay didn’t say' : 'Once complete';
+  return feeIsUnavailable ? 'eBay didn’t say' : 'Not known yet';
 }
 
 export default function FeeCard({ item, review }) {

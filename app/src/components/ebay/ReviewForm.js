@@ -94,18 +94,23 @@ export default function ReviewForm({ item, setup, atEbay, onPublished }) {
       <Column {...section} ref={(view) => void (sections.current.category = view)}>
         <CategoryFields review={review} />
       </Column>
-      <Column {...section} ref={(view) => void (sections.current.aspects = view)}>
-        <AspectFields review={review} />
-      </Column>
-      <Column {...section} ref={(view) => void (sections.current.delivery = view)}>
-        <DeliveryFields review={review} setup={setup} parcel={typed.parcel} />
-      </Column>
-      <Column {...section} ref={(view) => void (sections.current.description = view)}>
-        <TitledCard title="Description">
-          <Txt>{listing.description}</Txt>
-          <Problem text={review.errorFor('description')} />
-        </TitledCard>
-      </Column>
+      {/* These wait for the category's fields, which would otherwise push them from under a thumb. */}
+      {review.category.loading && !review.category.rules ? null : (
+        <>
+          <Column {...section} ref={(view) => void (sections.current.aspects = view)}>
+            <AspectFields review={review} />
+          </Column>
+          <Column {...section} ref={(view) => void (sections.current.delivery = view)}>
+            <DeliveryFields review={review} setup={setup} parcel={typed.parcel} />
+          </Column>
+          <Column {...section} ref={(view) => void (sections.current.description = view)}>
+            <TitledCard title="Description">
+              <Txt>{listing.description}</Txt>
+              <Problem text={review.errorFor('description')} />
+            </TitledCard>
+          </Column>
+        </>
+      )}
     </Screen>
   );
 }
