@@ -19,13 +19,14 @@ const file = (name, content) => ({
   mimeType: 'application/octet-stream',
   buffer: Buffer.from(content),
 });
-const button = (page, name) => page.getByRole('button', { name });
+// By part of its name, since a menu row's name takes in its detail.
+const control = (page, name) => page.getByRole('button', { name });
 
 async function openOffline(page, rowName) {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.evaluate(() => document.fonts.ready);
   await page.context().setOffline(true);
-  await button(page, rowName).click();
+  await control(page, rowName).click();
 }
 
 test('a spreadsheet is previewed, settled and imported, and importing it again adds nothing', async ({
@@ -38,13 +39,13 @@ test('a spreadsheet is previewed, settled and imported, and importing it again a
   await expectAccessible(page);
 
   await phone.pickFiles(
-    button(page, 'Choose a CSV file'),
+    control(page, 'Choose a CSV file'),
     file('stock.xlsx', zipSync({ 'xl/workbook.xml': new Uint8Array(9) })),
   );
   await expect(page.getByRole('alert')).toContainText('Save the sheet as “CSV UTF-8”');
 
-  await phone.pickFiles(button(page, 'Choose another file'), file('stock.csv', SHEET));
-  await expect(button(page, '1 question to answer')).toBeDisabled();
+  await phone.pickFiles(control(page, 'Choose another file'), file('stock.csv', SHEET));
+  await expect(control(page, '1 question to answer')).toBeDisabled();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Apr 3, 2024' }).click();
   await expect(page.getByRole('group', { name: 'Import totals' })).toHaveText(/4Draft2Live1Sold1.*\$24\.49/);
@@ -55,29 +56,68 @@ test('a spreadsheet is previewed, settled and imported, and importing it again a
   await expect(page.getByText('Paid “ask Jo” isn’t an amount')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Columns' }).click();
-  await button(page, /^Rack/).click();
+  await control(page, /^Rack/).click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Bin' }).click();
-  await expect(button(page, /^Rack/)).toContainText('Read as Bin');
+  await expect(control(page, /^Rack/)).toContainText('Read as Bin');
   await expectAccessible(page);
   expect(await phone.storedRecords(user, 'items')).toEqual([]);
 
-  await button(page, 'Import 4 items').click();
+  await control(page, 'Import 4 items').click();
   await expect(page.getByText('2 rows were left out')).toBeVisible();
   await expectAccessible(page);
   expect(await phone.storedRecords(user, 'items')).toContainEqual(
     expect.objectContaining({ title: 'Wool coat', cost: 799, bin: 'R1', state: 'live' }),
   );
-  await button(page, 'See inventory').click();
+  await control(page, 'See inventory').click();
   await expect(page.getByRole('tab', { name: 'Live 1' })).toBeVisible();
 
   await openOffline(page, 'Import a spreadsheet');
-  await phone.pickFiles(button(page, 'Choose a CSV file'), file('stock.csv', SHEET));
+  await phone.pickFiles(control(page, 'Choose a CSV file'), file('stock.csv', SHEET));
   await page.getByRole('radio', { name: 'Apr 3, 2024' }).click();
   await expect(page.getByText('4 items are already in your stock')).toBeVisible();
-  await expect(button(page, /^Import \d/)).toHaveCount(0);
+  await expect(control(page, /^Import \d/)).toHaveCount(0);
   await page.getByRole('checkbox', { name: /again anyway/ }).click();
-  await expect(button(page, 'Import 4 items')).toBeVisible();
+  await expect(control(page, 'Import 4 items')).toBeVisible();
+});
+
+test('a sheet with its own word for the title is imported, stopped, and finished', async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  const { user } = await openApp();
+  await openOffline(page, 'Import a spreadsheet');
+  await phone.pickFiles(
+    control(page, 'Choose a CSV file'),
+    file('finds.csv', `Find,Cost,Price\n${'Tee,2,9\n'.repeat(600)}`),
+  );
+  await expect(page.getByText('No column holds the titles')).toBeVisible();
+  await expectAccessible(page);
+  await control(page, /^Find/).click();
+  await page.getByRole('radio', { name: 'Title' }).click();
+
+  await page.evaluate(() => {
+    const { storage } = window.flipwrenDev.services;
+    const multiSet = storage.multiSet.bind(storage);
+    const released = new Promise((resolve) => (window.releaseStorage = resolve));
+    storage.multiSet = (rows) => {
+      window.isWriting = true;
+      return released.then(() => multiSet(rows));
+    };
+  });
+  await control(page, 'Import 600 items').click();
+  await page.waitForFunction(() => window.isWriting);
+  await expect(page.getByRole('progressbar', { name: 'Saving your items' })).toBeVisible();
+  await expectAccessible(page);
+  await control(page, 'Stop').click();
+  await page.evaluate(() => window.releaseStorage());
+
+  await expect(page.getByText('250 items are already in your stock')).toBeVisible();
+  await expectAccessible(page);
+  await control(page, 'Import 350 items').click();
+  await expect(page.getByRole('heading', { name: 'Your stock is in' })).toBeVisible();
+  expect(await phone.storedRecords(user, 'items')).toHaveLength(600);
 });
 
 test('a year’s sales are exported for tax time', async ({ page, openApp, phone }) => {
@@ -88,19 +128,19 @@ test('a year’s sales are exported for tax time', async ({ page, openApp, phone
   ];
   await openApp({ records: { items } });
   await openOffline(page, 'Export a spreadsheet');
-  await expect(button(page, 'Sales in 2024')).toContainText('1 sale · Profit $29.40');
+  await expect(control(page, 'Sales in 2024')).toContainText('1 sale · Profit $29.40');
   await expectAccessible(page);
 
-  const { name, bytes } = await phone.shared(button(page, 'Sales in 2024'));
+  const { name, bytes } = await phone.shared(control(page, 'Sales in 2024'));
   expect(name).toBe('flipwren-sales-2024.csv');
   expect(bytes.toString().trim().split('\r\n').slice(1)).toEqual([
     expect.stringMatching(/"'=Jacket".*eBay,40\.00,5\.60,No,0\.00,0\.00,29\.40/),
   ]);
 
-  await button(page, 'Export a spreadsheet').click();
-  const everything = await phone.shared(button(page, 'All items and sales'));
-  await button(page, 'Import a spreadsheet').click();
-  await phone.pickFiles(button(page, 'Choose a CSV file'), file(everything.name, everything.bytes));
+  await control(page, 'Export a spreadsheet').click();
+  const everything = await phone.shared(control(page, 'All items and sales'));
+  await control(page, 'Import a spreadsheet').click();
+  await phone.pickFiles(control(page, 'Choose a CSV file'), file(everything.name, everything.bytes));
   await expect(page.getByText('2 items are already in your stock')).toBeVisible();
 });
 
@@ -117,7 +157,7 @@ test('a backup brings records, photos, fees and reminders to another account', a
   const first = await openApp({ records: { items, checks: [checkRecord('flannel-shirt')] } });
   await openOffline(page, /Back up and restore.*No backup yet/);
   await expectAccessible(page);
-  const backup = await phone.shared(button(page, 'Back up now'));
+  const backup = await phone.shared(control(page, 'Back up now'));
   await expect(page.getByText(/^2 items, 3 photos/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Last backup: Today' })).toBeVisible();
   const saved = await phone.storedRecords(first.user, 'items');
@@ -126,28 +166,28 @@ test('a backup brings records, photos, fees and reminders to another account', a
   const { user } = await openApp({ settings: { ownFees: {} } });
   await openOffline(page, 'Back up and restore');
   await phone.pickFiles(
-    button(page, 'Restore from a backup'),
+    control(page, 'Restore from a backup'),
     file(backup.name, backup.bytes.subarray(0, -500)),
   );
   await expect(page.getByRole('dialog')).toContainText('damaged or incomplete');
   await page.getByRole('dialog').getByRole('button', { name: 'OK' }).click();
 
-  await phone.pickFiles(button(page, 'Restore from a backup'), file(backup.name, backup.bytes));
+  await phone.pickFiles(control(page, 'Restore from a backup'), file(backup.name, backup.bytes));
   await expect(page.getByText('Another account made this backup')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Use the backup’s settings' })).toBeChecked();
   await expectAccessible(page);
   expect([await phone.storedRecords(user, 'items'), await phone.storedPhotos(user)]).toEqual([[], []]);
 
-  await button(page, /^Restore$/).click();
+  await control(page, /^Restore$/).click();
   await expect(page.getByRole('heading', { name: 'Backup restored' })).toBeVisible();
   await expectAccessible(page);
   expect(await phone.storedRecords(user, 'items')).toEqual(expect.arrayContaining(saved));
   await expect.poll(() => phone.reminders()).toHaveLength(1);
 
-  await button(page, 'See inventory').click();
+  await control(page, 'See inventory').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await expect(button(page, 'Selling fees')).toContainText('Your own for eBay');
-  await button(page, /Back up and restore.*Last backup: Today/).click();
+  await expect(control(page, 'Selling fees')).toContainText('Your own for eBay');
+  await control(page, /Back up and restore.*Last backup: Today/).click();
   const photosIn = ({ bytes }) => unzipSync(bytes, { filter: ({ name }) => name.includes('/photos/') });
-  expect(photosIn(await phone.shared(button(page, 'Back up now')))).toEqual(photosIn(backup));
+  expect(photosIn(await phone.shared(control(page, 'Back up now')))).toEqual(photosIn(backup));
 });

@@ -17,7 +17,7 @@ export default function ColumnRow({ column: { index, name, field, example }, dis
       detail={`${field ? `Read as ${FIELDS[field].name}` : 'Left out'}\n${example ? quoted(example) : 'Empty'}`}
       disabled={disabled}
       question={`What is in “${title}”?`}
-      context={example ? `It begins with ${quoted(example)}.` : 'This column is empty.'}
+      context={example ? `Its first value is ${quoted(example)}.` : 'This column is empty.'}
       options={{ [NONE]: 'Leave it out', ...Object.fromEntries(fields.map((id) => [id, FIELDS[id].name])) }}
       value={field ?? NONE}
       onChange={(choice) => onAssign(index, choice === NONE ? null : choice)}

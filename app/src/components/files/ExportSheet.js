@@ -46,7 +46,7 @@ function Choices({ stock, job }) {
             {...row}
             icon="calendar-outline"
             title={`Sales in ${year}`}
-            detail={`${counted(count, 'sale')} · Profit ${dollars(profit)}`}
+            detail={`${counted(count, 'sale')} · Profit\u00a0${dollars(profit)}`}
             onPress={() => job.run(year)}
           />
         ))}

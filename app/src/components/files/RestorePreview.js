@@ -50,7 +50,7 @@ export default function RestorePreview({ backup, restore, onCancel }) {
         <Lead
           icon="checkmark-done"
           title="Nothing to restore"
-          text="This phone already has all of it, or newer."
+          text="Everything in this backup is already on this phone."
         />
         {verdict}
       </Screen>

@@ -45,29 +45,25 @@ export const USUAL_FIELDS = {
     'date purchased, purchased date, date of purchase, date bought, bought date, buy date, date acquired, ' +
       'acquired date, acquisition date, date sourced, source date, date',
   ),
-  quantity: field(
-    'Quantity',
-    'count',
-    'qty, available quantity, quantity available, qty on hand, units, count',
-  ),
+  quantity: field('Quantity', 'count', 'qty, units, count, pieces, pcs, number of items'),
   status: field('Status', 'tick', 'listing status, item status, state'),
   listedOn: field(
     'Listed on',
     'market',
     'listed where, where listed, listing platform, listing platforms, listed marketplaces, listed marketplace, ' +
-      'listing site, cross listed on, cross listed, marketplaces, platforms, sites',
+      'listing site, cross listed on, cross listed, marketplaces, markets, platforms, sites',
   ),
   listedAt: field(
     'Listed date',
     'date',
-    'date listed, list date, listing date, date posted, posted date, start date',
+    'date listed, when listed, list date, listing date, date posted, posted date, start date',
   ),
   soldPrice: field(
     'Sold price',
     'amount',
     'price sold, sold for, sale price, sales price, sold amount, sale amount, order price, final price',
   ),
-  soldAt: field('Sold date', 'date', 'date sold, sale date, date of sale, sales date, order date'),
+  soldAt: field('Sold date', 'date', 'date sold, when sold, sale date, date of sale, sales date, order date'),
   soldMarket: field(
     'Sold on',
     'market',
@@ -82,7 +78,7 @@ export const USUAL_FIELDS = {
   soldShipping: field(
     'Shipping cost',
     'amount',
-    'shipping costs, shipping expense, shipping label, postage, shipping',
+    'shipping costs, shipping expense, shipping expenses, shipping label, postage, shipping',
   ),
   soldOtherCosts: field('Other costs', 'amount', 'other cost, other expenses, other fees, expenses'),
   category: field('Category', 'text', 'item category, item type, type'),

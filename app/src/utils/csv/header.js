@@ -11,6 +11,8 @@ const LONGEST_NAME = 80;
 const TITLE_SCORE = 1000;
 const FIGURE = /^\W*\d/;
 const ASIDE = /\(.*\)|\[.*\]/;
+// Leaving a quantity out would lose items, so any name with the word counts: "Qty on hand", "Quantity left".
+const SOME_QUANTITY = /^(?!.*sold).*(?:qty|quantity)/i;
 const OTHER_UNIT = /%|cents/i;
 const NEEDS_GROUP = /^(?:date|price|cost|amount|platform|marketplace)$/i;
 
@@ -29,7 +31,8 @@ export function meaningOf(name) {
   if (marketOf(name)) return { fields: [marketField(marketOf(name))], rank: 0 };
   const spelled = name.replace('#', ' number').replace('%', ' percent').replace(OTHER_CURRENCY, '');
   const plain = OTHER_UNIT.test(name) ? spelled : spelled.replace(ASIDE, '').replace(/usd\W*$/i, '');
-  return MEANINGS.get(keyOf(spelled)) ?? MEANINGS.get(keyOf(plain));
+  const meaning = MEANINGS.get(keyOf(spelled)) ?? MEANINGS.get(keyOf(plain));
+  return meaning ?? (SOME_QUANTITY.test(name) ? { fields: ['quantity'], rank: 1 } : undefined);
 }
 
 // A row of data can hold header words too ("eBay", "Sold"), so a title column outweighs all others.
