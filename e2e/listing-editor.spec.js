@@ -26,7 +26,7 @@ test('offline, a listing is made by hand, copied, and kept', async ({ page, cont
   await addPhotos(page, phone, { front: 'flannel-shirt' });
   await expect(button(page, 'Write listing')).toBeDisabled();
   await field(page, 'Title').pressSequentially('Red flannel shirt');
-  await field(page, 'Asking price').pressSequentially('1.234');
+  await field(page, 'Asking price').fill('1.234');
   await expect(page.getByText('Enter dollars and cents, such as 7.99.')).toBeVisible();
   await expect(button(page, 'Copy for…')).toBeDisabled();
   await field(page, 'Asking price').fill('18,5');
