@@ -115,3 +115,23 @@ test('a snap in the camera’s very first moment holds the item, not a black fra
   await enterTagPrice(page, '3');
   await expect(page.getByText('Red plaid flannel shirt', { exact: true }).first()).toBeVisible();
 });
+
+test('the browser’s photo folder lets go of old addresses, and gives a new one when asked again', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ signedIn: false });
+  const found = await page.evaluate(async () => {
+    const folder = window.flipwrenDev.services.photoFolder('someone');
+    const names = Array.from({ length: 520 }, (_, index) => `${index}.jpg`);
+    await Promise.all(names.map((name) => folder.write(name, new TextEncoder().encode(name))));
+    const uris = await Promise.all(names.map(folder.uriOf));
+    const textAt = (uri) =>
+      fetch(uri).then(
+        (reply) => reply.text(),
+        () => 'revoked',
+      );
+    return Promise.all([uris[0], uris.at(-1), await folder.uriOf('0.jpg')].map(textAt));
+  });
+  expect(found).toEqual(['revoked', '519.jpg', '0.jpg']);
+});
