@@ -1,6 +1,5 @@
 // The Inventory tab: every draft, live and sold item.
 import { useCallback, useLayoutEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Button from '../components/Button';
 import Column from '../components/Column';
 import EmptyState from '../components/EmptyState';
@@ -9,7 +8,6 @@ import Loading from '../components/Loading';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
 import StockList from '../components/stock/StockList';
-import { Size } from '../constants/theme';
 import useRecords from '../hooks/useRecords';
 import useStockView from '../hooks/useStockView';
 
@@ -17,8 +15,6 @@ export default function InventoryScreen({ navigation }) {
   const items = useRecords('items');
   const view = useStockView(items);
   const { showOnly } = view;
-  const { width, fontScale } = useWindowDimensions();
-  const cramped = width < Size.wideScreen * fontScale;
 
   const giveAway = useCallback(() => navigation.navigate('Gift', {}), [navigation]);
   const addItem = useCallback(() => {
@@ -32,11 +28,11 @@ export default function InventoryScreen({ navigation }) {
       headerRight: () => (
         <Row gap="xxs">
           <HeaderAction iconOnly icon="gift-outline" title="Write a gift post" onPress={giveAway} />
-          <HeaderAction iconOnly={cramped} icon="add" title="Add item" onPress={addItem} />
+          <HeaderAction icon="add" title="Add item" onPress={addItem} />
         </Row>
       ),
     });
-  }, [navigation, giveAway, addItem, cramped]);
+  }, [navigation, giveAway, addItem]);
 
   if (!items) return <Loading text="Loading your inventory" />;
   if (items.length > 0) return <StockList items={items} view={view} />;

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import { awaitsTakeDown, takeDownChecklist } from '../../utils/postings';
+import Button from '../Button';
 import Divided from '../Divided';
 import TitledCard from '../item/TitledCard';
-import Notice from '../Notice';
 import Txt from '../Txt';
 import TakeDownRow from './TakeDownRow';
 
@@ -29,11 +29,18 @@ export default function TakeDownCard({ item }) {
         ))}
       </Divided>
       {waiting && remindersOff ? (
-        <Notice
-          icon="notifications-off-outline"
-          text="Notifications are off, so only the banner in Inventory reminds you."
-          action={{ title: 'Turn on', onPress: turnOn.run }}
-        />
+        <>
+          <Txt variant="small" tone="muted">
+            Notifications are off, so only the banner in Inventory reminds you.
+          </Txt>
+          <Button
+            small
+            variant="outline"
+            icon="notifications-outline"
+            title="Turn on reminders"
+            onPress={turnOn.run}
+          />
+        </>
       ) : null}
     </TitledCard>
   );
