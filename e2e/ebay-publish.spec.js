@@ -80,6 +80,7 @@ test("what the item doesn't settle is asked, in eBay's own terms", async ({ page
     'Height, in': '3',
   };
   for (const [name, text] of Object.entries(parcel)) await input(page, name).fill(text);
+  await button(page, 'Returns: 30-day returns').evaluate((field) => field.scrollIntoView());
   await expectAccessible(page);
 
   await publish(page);

@@ -131,10 +131,11 @@ test('disconnecting drops the tokens even when eBay is down, and leaves listings
   assert.equal(seller.live().length, 1);
 });
 
-test('deleting a Flipwren account drops its eBay rows', async () => {
+test('deleting a Flipwren account revokes its token and drops its eBay rows', async () => {
   const seller = await server.readySeller();
   await seller.itemWithPhotos();
   await seller.api.delete('/account').expect(200);
+  assert.equal(callsOf('revoke'), 1);
   assert.deepEqual(await rowsOf(seller), []);
 });
 

@@ -1,9 +1,9 @@
-// What reaches eBay when a listing is published, revised and ended, and what is refused.
+// What reaches eBay when a listing is published, and what is refused.
 const assert = require('node:assert/strict');
 const { after, before, beforeEach, test } = require('node:test');
 const { conditionIdFor } = require('@flipwren/common/ebay/conditions');
 const sharp = require('sharp');
-const { JACKET, dataOf, startEbayServer } = require('./support/ebay');
+const { JACKET, assertRefused, dataOf, startEbayServer } = require('./support/ebay');
 const { picture } = require('./support/fixtures');
 
 let server;
@@ -15,21 +15,10 @@ before(async () => {
 beforeEach(() => ebay.reset());
 after(() => server.close());
 
-async function newItem(listing, choices) {
-  const seller = await server.readySeller(choices);
-  return { seller, item: await seller.itemWithPhotos(listing) };
-}
-
-async function assertRefused(request, field) {
-  const { body } = await request.expect(422);
-  assert.deepEqual([body.code, body.field], ['EBAY_REFUSED', field]);
-  return body.message;
-}
-
 const withAspects = (aspects) => ({ aspects: { ...JACKET.aspects, ...aspects } });
 
 test("what was reviewed goes live, under the item's UUID", async () => {
-  const { seller, item } = await newItem({ conditionNote: 'Small stain on the cuff.' });
+  const { seller, item } = await server.sellerWithItem({ conditionNote: 'Small stain on the cuff.' });
   const { listingId, url } = await dataOf(item.publish());
   const [live] = seller.live();
   assert.deepEqual(
@@ -67,7 +56,7 @@ test('a SKU with no offers, which eBay answers with 404, is simply unlisted', as
 });
 
 test('the description stays text, whole, however long escaping makes it', async () => {
-  const { seller, item } = await newItem();
+  const { seller, item } = await server.sellerWithItem();
   await item.publish({ description: `<script>alert("x")</script>\r\n${'&'.repeat(1000)}` }).expect(200);
   assert.equal(
     seller.live()[0].description,
@@ -76,7 +65,7 @@ test('the description stays text, whole, however long escaping makes it', async 
 });
 
 test("photos arrive upright, in the listing's order and without metadata", async () => {
-  const { seller, item } = await newItem();
+  const { seller, item } = await server.sellerWithItem();
   const located = picture(900, 700).withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '45/1 29/1 0/1' } });
   await item.upload('front.jpg', await located.withMetadata({ orientation: 6 }).jpeg().toBuffer());
   await item.publish().expect(200);
@@ -97,7 +86,7 @@ test('a photo that is too small, not a picture or not sent is refused', async ()
 });
 
 test('photos that eBay has dropped are sent again', async () => {
-  const { item } = await newItem();
+  const { item } = await server.sellerWithItem();
   ebay.images.clear();
   await assertRefused(item.publish(), 'photos');
   assert.equal((await item.uploadMissing()).length, 2);
@@ -105,7 +94,7 @@ test('photos that eBay has dropped are sent again', async () => {
 });
 
 test('the quote counts the listing fee once, lists nothing and never changes a live listing', async () => {
-  const { seller, item } = await newItem();
+  const { seller, item } = await server.sellerWithItem();
   assert.deepEqual(await dataOf(item.quote()), { listingFee: 35 });
   assert.deepEqual(seller.live(), []);
   await item.publish({ price: 3900 }).expect(200);
@@ -114,7 +103,7 @@ test('the quote counts the listing fee once, lists nothing and never changes a l
 });
 
 test('publishing what was just quoted writes nothing again, unless another attempt came between', async () => {
-  const { seller, item } = await newItem();
+  const { seller, item } = await server.sellerWithItem();
   await item.quote().expect(200);
   ebay.reset();
   await item.publish().expect(200);
@@ -128,20 +117,20 @@ test('publishing what was just quoted writes nothing again, unless another attem
 });
 
 test('calculated shipping with no weight is refused beside the package', async () => {
-  const { seller, item } = await newItem({}, { shipping: { kind: 'calculated' } });
+  const { seller, item } = await server.sellerWithItem({}, { shipping: { kind: 'calculated' } });
   await assertRefused(item.publish(), 'parcel');
   await item.publish({ parcel: { ounces: 24, length: 14, width: 9, height: 5 } }).expect(200);
   assert.deepEqual(seller.live()[0].parcel.weight, { value: 24, unit: 'OUNCE' });
 });
 
 test('size 33x32 is refused beside Size, and goes live as 33 with an inseam', async () => {
-  const { item } = await newItem({ categoryId: '11483' });
+  const { item } = await server.sellerWithItem({ categoryId: '11483' });
   await assertRefused(item.publish(withAspects({ Size: ['33x32'], Inseam: ['32 in'] })), 'aspects.Size');
   await item.publish(withAspects({ Size: ['33'], Inseam: ['32 in'] })).expect(200);
 });
 
 test('size 3XL with size type Regular is refused, naming the size type that fits', async () => {
-  const { item } = await newItem();
+  const { item } = await server.sellerWithItem();
   assert.match(
     await assertRefused(item.publish(withAspects({ Size: ['3XL'] })), 'aspects.Size'),
     /Big & Tall/,
@@ -150,7 +139,10 @@ test('size 3XL with size type Regular is refused, naming the size type that fits
 });
 
 test('when eBay refuses a size that our copy of its list allowed, the list is fetched again', async () => {
-  const { seller, item } = await newItem({ categoryId: '63861', ...withAspects({ Size: ['XS'] }) });
+  const { seller, item } = await server.sellerWithItem({
+    categoryId: '63861',
+    ...withAspects({ Size: ['XS'] }),
+  });
   await item.quote().expect(200);
   ebay.retiredSizes.add('XS');
   await assertRefused(item.publish(), 'aspects.Size');
@@ -159,7 +151,7 @@ test('when eBay refuses a size that our copy of its list allowed, the list is fe
 });
 
 test('excellent clothing goes live as "Pre-owned - Excellent", never "Pre-owned - Good"', async () => {
-  const { seller, item } = await newItem();
+  const { seller, item } = await server.sellerWithItem();
   const { conditions } = await dataOf(seller.api.get(`/ebay/categories/${JACKET.categoryId}`));
   await item.publish({ conditionId: conditionIdFor('excellent', conditions) }).expect(200);
   assert.equal(seller.live()[0].conditionName, 'Pre-owned - Excellent');
@@ -167,7 +159,7 @@ test('excellent clothing goes live as "Pre-owned - Excellent", never "Pre-owned 
 });
 
 test("a trading card needs its condition's descriptor, and some categories take no condition", async () => {
-  const { seller, item } = await newItem({
+  const { seller, item } = await server.sellerWithItem({
     categoryId: '261328',
     conditionId: '4000',
     aspects: { Sport: ['Baseball'] },
@@ -183,20 +175,20 @@ test("a trading card needs its condition's descriptor, and some categories take 
 
 test('a word in a numeric specific is refused beside it', async () => {
   const mug = (count) => withAspects({ Type: ['Mug'], 'Number of Items in Set': [count] });
-  const { item } = await newItem({ categoryId: '20695' });
+  const { item } = await server.sellerWithItem({ categoryId: '20695' });
   await assertRefused(item.publish(mug('Two')), 'aspects.Number of Items in Set');
   await item.publish(mug('2')).expect(200);
 });
 
 test('an 81-character title is refused and not cut behind the seller', async () => {
-  const { seller, item } = await newItem();
+  const { seller, item } = await server.sellerWithItem();
   await assertRefused(item.publish({ title: 'x'.repeat(81) }), 'title');
   await item.publish({ title: 'x'.repeat(80) }).expect(200);
   assert.equal(seller.live()[0].title.length, 80);
 });
 
 test("eBay's own refusal comes in plain words beside its field", async () => {
-  const { item } = await newItem({ title: 'Replica jacket' });
+  const { item } = await server.sellerWithItem({ title: 'Replica jacket' });
   assert.equal(
     await assertRefused(item.publish(), 'title'),
     'eBay says: The title may contain improper words.',
@@ -204,7 +196,7 @@ test("eBay's own refusal comes in plain words beside its field", async () => {
 });
 
 test('a malformed listing is invalid input, and eBay is not called', async () => {
-  const { item } = await newItem();
+  const { item } = await server.sellerWithItem();
   ebay.reset();
   const faults = [
     { price: '42' },
@@ -219,66 +211,4 @@ test('a malformed listing is invalid input, and eBay is not called', async () =>
   await item.publish({}, { itemId: 'A17' }).expect(400);
   await item.publish({}, { listing: null }).expect(400);
   assert.deepEqual(ebay.calls, []);
-});
-
-test('a listing is revised in place, ended, and published afresh', async () => {
-  const { seller, item } = await newItem();
-  const { listingId } = await dataOf(item.publish());
-  assert.equal(
-    (await dataOf(item.revise({ price: 3500, title: 'Blue fleece jacket' }))).listingId,
-    listingId,
-  );
-  assert.deepEqual(
-    seller.live().map(({ price, title }) => [price, title]),
-    [['35.00', 'Blue fleece jacket']],
-  );
-
-  await item.end().expect(200);
-  await item.end().expect(200);
-  await item.revise().expect(404);
-  assert.deepEqual(seller.live(), []);
-  assert.notEqual((await dataOf(item.publish())).listingId, listingId);
-});
-
-test('a listing that eBay ended can be published again', async () => {
-  const { seller, item } = await newItem();
-  await item.publish().expect(200);
-  seller.live()[0].status = 'EBAY_ENDED';
-  assert.equal((await item.read()).state, 'ended');
-  await item.publish().expect(200);
-  assert.equal(seller.live().length, 1);
-});
-
-test('a sold item is never restocked, unless the seller relists that very listing', async () => {
-  const { seller, item } = await newItem();
-  const { listingId } = await dataOf(item.publish());
-  ebay.sell({ username: seller.username });
-  for (const action of [item.quote, item.publish, item.revise, item.end])
-    await assertRefused(action(), 'sold');
-  await assertRefused(item.publish({}, { relists: '1' }), 'sold');
-  assert.deepEqual(seller.live(), []);
-  await item.publish({}, { relists: listingId }).expect(200);
-  assert.equal(seller.live().length, 1);
-});
-
-test("one user can't read, revise or end another's listing", async () => {
-  const { seller, item } = await newItem();
-  await item.publish().expect(200);
-  const listed = structuredClone(seller.live());
-  const other = await server.readySeller();
-  const sameId = other.item({ price: 100 }, item.itemId);
-  assert.deepEqual(await sameId.read(), {
-    state: 'unlisted',
-    busy: false,
-    listingId: null,
-    url: null,
-    photos: [],
-  });
-  await sameId.uploadMissing();
-  await sameId.revise().expect(404);
-  await sameId.end().expect(404);
-  await server.api.delete(`/ebay/listings/${item.itemId}`).expect(401);
-  assert.deepEqual(seller.live(), listed);
-  ebay.sell({ username: seller.username });
-  assert.deepEqual((await dataOf(other.api.get('/ebay/sales'))).sales, []);
 });

@@ -1,4 +1,5 @@
 // A server aimed at the eBay stand-in, and a seller who uses it as the app would.
+const assert = require('node:assert/strict');
 const { randomUUID } = require('node:crypto');
 const supertest = require('supertest');
 const { startEbayStandIn } = require('../../../dev/server/ebay');
@@ -32,6 +33,12 @@ const JACKET = {
 const dataOf = async (request) => (await request.expect(200)).body.data;
 const redirectOf = async (request) => new URL((await request.expect(302)).headers.location);
 const visit = (url, method = 'get') => supertest(url.origin)[method](url.pathname + url.search);
+
+async function assertRefused(request, field) {
+  const { body } = await request.expect(422);
+  assert.deepEqual([body.code, body.field], ['EBAY_REFUSED', field]);
+  return body.message;
+}
 
 /** Answers the consent page, and gives the callback address that eBay sends the browser to. */
 async function consent(api, username, answer = 'agree') {
@@ -104,7 +111,19 @@ async function startEbayServer({ env, ...options } = {}) {
     return { ...seller, item, itemWithPhotos };
   }
 
-  return { ...server, ebay, connectedSeller, readySeller, close: () => server.close().finally(ebay.close) };
+  async function sellerWithItem(listing, choices) {
+    const seller = await readySeller(choices);
+    return { seller, item: await seller.itemWithPhotos(listing) };
+  }
+
+  return {
+    ...server,
+    ebay,
+    connectedSeller,
+    readySeller,
+    sellerWithItem,
+    close: () => server.close().finally(ebay.close),
+  };
 }
 
-module.exports = { CHOICES, JACKET, dataOf, consent, comeBack, connect, startEbayServer };
+module.exports = { CHOICES, JACKET, dataOf, assertRefused, consent, comeBack, connect, startEbayServer };
