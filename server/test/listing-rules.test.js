@@ -61,7 +61,7 @@ test('words that only look like a brand or size are left alone', () => {
   const description =
     "Women's navy top, medium wash, with 3/4 sleeves, a small logo and 8 buttons. It's 8 inches long. 1990s, U.S. made.";
   for (const size of ['S', 'M', '8', '4']) {
-    const flaws = [{ name: 'Small stain', location: 'Left cuff', photo: null }];
+    const flaws = [{ name: 'Small pull', location: 'Left cuff', photo: null }];
     const listing = ground({ brand: 'Old Navy', size, description, flaws });
     assert.deepEqual([listing.description, listing.flaws], [description, flaws]);
   }
@@ -82,7 +82,14 @@ test('a brand or size that was never proposed is taken out too', () => {
   assert.deepEqual(listing.needsConfirm, ['title', 'description']);
 });
 
-test('a rejected brand is found inside a run-together style tag', () => {
+test("a model's name keeps the letters and numbers that look like a size", () => {
+  const shoes = ground({ brand: 'Nike', size: '11', title: 'Kobe 11 Size 11' }, ['NIKE', 'US 11']);
+  const phone = ground({ brand: 'Apple', size: null, title: 'Apple iPhone XS' }, ['Apple']);
+  assert.deepEqual([shoes.title, phone.title], ['Nike Kobe 11 Size 11', 'Apple iPhone XS']);
+});
+
+test('a rejected brand or size is found when it is joined to another word', () => {
+  assert.equal(ground({ brand: 'Nike', size: 'XL', title: 'NikeLab XL-size Tee XL/TG #nike' }).title, 'Tee');
   assert.deepEqual(ground({ brand: 'Nike', styleTags: ['#vintagenike', 'nikeair', 'retro'] }).styleTags, [
     'retro',
   ]);

@@ -8,15 +8,15 @@ const { meteredCall } = require('./metered-call');
 // Photos use up the model's context, so any number of flaw photos share the pixels of this many.
 const FULL_SIZE_FLAWS = 6;
 
-async function normaliseAll(photos) {
+async function normaliseAll(photos, signal) {
   const flawSide = Math.round(
     CHECK_PHOTO_SIDE * Math.sqrt(Math.min(1, FULL_SIZE_FLAWS / photos.flaws.length)),
   );
   const [front, tag] = await Promise.all([
-    normalisePhoto(photos.front, CHECK_PHOTO_SIDE),
-    photos.tag && normalisePhoto(photos.tag, LISTING_PHOTO_SIDE),
+    normalisePhoto(photos.front, CHECK_PHOTO_SIDE, signal),
+    photos.tag && normalisePhoto(photos.tag, LISTING_PHOTO_SIDE, signal),
   ]);
-  const flaws = await Promise.all(photos.flaws.map((photo) => normalisePhoto(photo, flawSide)));
+  const flaws = await Promise.all(photos.flaws.map((photo) => normalisePhoto(photo, flawSide, signal)));
   return { front, tag, flaws };
 }
 
@@ -33,7 +33,7 @@ async function readTagPhoto({ tagReader, log }, jpeg, signal) {
 
 function writeListing(parts, { userId, id, photos, signal }) {
   return meteredCall(parts, { userId, kind: 'listing', id, signal }, async (ask) => {
-    const jpegs = await normaliseAll(photos);
+    const jpegs = await normaliseAll(photos, signal);
     const unwanted = new AbortController();
     const reading = readTagPhoto(parts, jpegs.tag, AbortSignal.any([signal, unwanted.signal]));
     try {

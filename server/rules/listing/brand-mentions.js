@@ -17,13 +17,16 @@ function wordsOf(name) {
   return words.filter((word) => words.length === 1 || !['THE', 'AND'].includes(word));
 }
 
-function shapeOf(spellings) {
+function shapeOf(spellings, suffix = '') {
   const spelled = (word) => [...word].join("['’.-]?");
   const any = spellings
     .filter((words) => words.length > 0)
     .map((words) => words.map(spelled).join(BETWEEN_WORDS));
   const ending = "(?:['’]?s|-(?:style|inspired|like))?";
-  return new RegExp(`(?<!${WORD_SIGN})(?:${any.join('|') || '(?!)'})${ending}(?!${WORD_SIGN})[®™]?`, 'gi');
+  return new RegExp(
+    `(?<!${WORD_SIGN})(?:${any.join('|') || '(?!)'})${suffix}${ending}(?!${WORD_SIGN})[®™]?`,
+    'gi',
+  );
 }
 
 const spellingsOf = (name) => [/^the\s/i.test(name) ? ['THE', ...wordsOf(name)] : [], wordsOf(name)];
@@ -31,12 +34,15 @@ const spellingsOf = (name) => [/^the\s/i.test(name) ? ['THE', ...wordsOf(name)] 
 /** Matches the whole name. */
 const brandShape = (name) => shapeOf(spellingsOf(name));
 
-/** Matches the name or a telling part of it, such as "Hilfiger", or "Levi" for Levi's. */
-function brandOrPartShape(name) {
+/** Matches a telling part of the name, or a word that starts with one: "Hilfiger", "Levi", "NikeLab". */
+function brandPartShape(name) {
   const parts = wordsOf(name.replace(/['’]s\b/gi, '')).filter(
     (word) => word.length >= 4 && !DESCRIBES_GOODS.has(word) && !isSmallPrint(word),
   );
-  return shapeOf([...spellingsOf(name), ...parts.map((word) => [word])]);
+  return shapeOf(
+    parts.map((word) => [word]),
+    '[a-z]*',
+  );
 }
 
 const KNOWN_BRAND = shapeOf(KNOWN_BRANDS.flatMap(spellingsOf));
@@ -48,4 +54,4 @@ const WORD_BRAND = new RegExp(
 const ANNOUNCED_BRAND =
   /\b(?:[Bb]rand(?::| is)|(?:[Mm]ade|[Dd]esigned) by) (?<name>[A-Z][\w'’-]*(?: (?:& )?[A-Z][\w'’-]*)*)/g;
 
-module.exports = { brandShape, brandOrPartShape, KNOWN_BRAND, WORD_BRAND, ANNOUNCED_BRAND };
+module.exports = { brandShape, brandPartShape, KNOWN_BRAND, WORD_BRAND, ANNOUNCED_BRAND };

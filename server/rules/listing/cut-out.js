@@ -8,10 +8,13 @@ const MENDS = [
     /(?:\b(?:made by|by|from|in an?|in|is an?|is) )?\uFFFF(?:[ ,/]*\uFFFF)*(?= ?(?:[,.;)]|$|in\b|with\b))/gim,
     CUT,
   ],
-  // "(▒)", "Brand: ▒" and "▒-branded"
-  [/\( *\uFFFF *\)|\b(?:brand|size): *\uFFFF|\uFFFF-(?=[a-z])/gi, CUT],
+  // "(▒)", "Brand: ▒", "#▒" and "▒-branded"
+  [/\( *\uFFFF *\)|\b(?:brand|size): *\uFFFF|[#@]\uFFFF|\uFFFF-(?=[a-z])/gi, CUT],
   // At the start of a sentence, then at the end of a clause, then between two separators.
-  [/(^|[.!?] )\uFFFF[\uFFFF ,.;:|/>–—-]*([a-z]?)/gm, (_, start, letter) => start + letter.toUpperCase()],
+  [
+    /(^|[.!?] )\uFFFF[\uFFFF ,.;:|/>–—-]*((?:[a-z](?![A-Z]))?)/gm,
+    (_, start, letter) => start + letter.toUpperCase(),
+  ],
   [/[ ,;:|/>–—-]*\uFFFF[\uFFFF ]*(?=[,.;:!?)]|$)/gm, ''],
   [/([|/>–—-]) \uFFFF \1/g, '$1'],
   [/[ \uFFFF]+/g, ' '],

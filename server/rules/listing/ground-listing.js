@@ -53,8 +53,8 @@ function groundListing(answer, tag, flawPhotoCount) {
   const flawPhotos = Array.from({ length: flawPhotoCount }, (_, index) => index);
   const flaws = answer.flaws
     .map((flaw) => ({
-      name: scrubbed('flaws', oneLine(flaw.name), scrub.sentences),
-      location: scrubbed('flaws', oneLine(flaw.location), scrub.sentences),
+      name: scrubbed('flaws', oneLine(flaw.name), scrub.flawText),
+      location: scrubbed('flaws', oneLine(flaw.location), scrub.flawText),
       photo: flawPhotos.includes(flaw.photo) ? flaw.photo : null,
     }))
     .filter((flaw) => flaw.name || flaw.location);

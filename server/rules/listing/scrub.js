@@ -1,10 +1,10 @@
 // Takes every brand and size that the tag doesn't back out of the model's text.
-const { ANNOUNCED_BRAND, KNOWN_BRAND, brandOrPartShape, brandShape } = require('./brand-mentions');
+const { ANNOUNCED_BRAND, KNOWN_BRAND, brandPartShape, brandShape } = require('./brand-mentions');
 const { cutOut } = require('./cut-out');
 const { CLOSING_SIZE_WORD, SIZE_SHAPES, sizeShape } = require('./size-mentions');
 const { squash } = require('./tag-words');
 const { verifyBrand } = require('./verify-brand');
-const { verifySize } = require('./verify-size');
+const { sizesOnTag, verifySize } = require('./verify-size');
 
 const KEYWORD_SIZE_SHAPES = [...SIZE_SHAPES, CLOSING_SIZE_WORD];
 
@@ -13,17 +13,18 @@ function createScrubber(proposed, verified, lines) {
   const [badBrand, badSize] = ['brand', 'size'].map((field) => (verified[field] ? null : proposed[field]));
   const always = (value, shapeOf) => (value ? [{ shape: shapeOf(value) }] : []);
   const ownBrand = verified.brand && brandShape(verified.brand);
+  const printedSizes = verified.size ? sizesOnTag(lines) : [];
 
-  function scrubber(sizeShapes) {
+  function scrubber(sizeShapes, isNoSize) {
     const rules = [
       ...always(badBrand, brandShape),
       ...[ANNOUNCED_BRAND, KNOWN_BRAND].map((shape) => ({
         shape,
         keepIf: (name) => verifyBrand(name, lines),
       })),
-      ...always(badBrand, brandOrPartShape),
-      ...sizeShapes.map((shape) => ({ shape, keepIf: (size) => verified.size && verifySize(size, lines) })),
-      ...always(badSize, sizeShape),
+      ...always(badBrand, brandPartShape),
+      ...sizeShapes.map((shape) => ({ shape, keepIf: (size) => verifySize(size, lines, printedSizes) })),
+      ...always(badSize, sizeShape).map((rule) => ({ ...rule, keepIf: isNoSize })),
     ];
     return (text) => cutOut(text, rules, ownBrand);
   }
@@ -33,6 +34,7 @@ function createScrubber(proposed, verified, lines) {
 
   return {
     sentences: scrubber(SIZE_SHAPES),
+    flawText: scrubber(SIZE_SHAPES, (word) => /^(small|medium|large)(-sized)?$/i.test(word)),
     keywords,
 
     /** Style tags run their words together, as in "vintagenike". A shorter name would be found in plain words. */
@@ -41,12 +43,13 @@ function createScrubber(proposed, verified, lines) {
 
     /** Keywords without the verified brand and size, so that each can be put in its place. */
     bare(text) {
-      const sizes = verified.size ? [...KEYWORD_SIZE_SHAPES, sizeShape(verified.size)] : [];
-      const shapes = [ownBrand, ...sizes].filter(Boolean);
-      return cutOut(
-        text,
-        shapes.map((shape) => ({ shape })),
+      const unbranded = cutOut(text, always(verified.brand, brandShape));
+      const unsized = cutOut(
+        unbranded,
+        KEYWORD_SIZE_SHAPES.map((shape) => ({ shape })),
       );
+      // Once "Size 11" has gone, any other 11 is part of the item's name.
+      return unsized === unbranded ? cutOut(unsized, always(verified.size, sizeShape)) : unsized;
     },
   };
 }

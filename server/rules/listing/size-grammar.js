@@ -47,7 +47,7 @@ const LABEL = new RegExp(`^(?:(?:SIZE|TAILLE|TALLA|SZ)|(${SYSTEM}))\\.?`);
 const FILLER = new RegExp(
   `^(?:${[
     '[ /|:,()·•-]',
-    "(?:WOMEN|MEN|KID|BOY|GIRL)['’]?S?|LADIES|UNISEX|ADULT|YOUTH|PETITE|TALL|REGULAR|SHORT|LONG|SLIM|FIT",
+    "(?:WOMEN|MEN|KID|BOY|GIRL)['’]?S?|HOMMES?|FEMMES?|LADIES|UNISEX|ADULT|YOUTH|PETITE|TALL|REGULAR|SHORT|LONG|SLIM|FIT",
     // The French and Spanish for a letter size, and the Chinese height and girth.
     '(?:[TEX]*(?:CH|P|G)|PETIT|MOYEN|GRANDE?|CHICO|MEDIANO)(?![A-Z])',
     '1\\d\\d/\\d{2,3}[A-C]?',

@@ -6,7 +6,7 @@ const { WORD_SIGN, fold } = require('./tag-words');
 const START = `(?<!${WORD_SIGN}['’.-]?|[$#&]|\\b[1-7]/(?=[248] ))`;
 const END = `(?!['’.-]?${WORD_SIGN}|[&%"”]|(?<=\\b[1-7])/[248] )`;
 const NOT_A_MEASURE =
-  '(?! ?(?:x ?\\d|(?:in(?! [a-z])|inch|inches|cm|mm|ft|oz|lbs?|ml|qt|buttons?|pockets?|pieces?|pairs?|holes?)\\b))';
+  '(?! ?(?:x ?\\d|(?:in(?! [a-z])|inch|inches|cm|mm|ft|oz|lbs?|ml|qt|buttons?|pockets?|pieces?|pairs?|holes?|zoom|optical)\\b))';
 const NOT_AN_ADJECTIVE =
   `(?! (?:wash|weight|blue|gr[ae]y|brown|faint|light|dark|logo|print|floral|check|plaid|pocket|button
   |stain|hole|mark|spot|tear|rip|snag|scuff|chip|crack|scratch|dent|patch|area|amount)(?:e?s)?\\b)`.replace(
@@ -22,17 +22,20 @@ const JEANS =
 const NUMBER = '\\d\\d?(?:\\.5| 1/2|½)?(?:[/-]\\d\\d?)?(?: months|dd|[a-dtpwrymxl])?';
 const SYSTEM = '(?:US|UK|EUR?)';
 const VALUE = `(?:${SYSTEM} ?)?(?:${JEANS}|${LETTERS}(?:[/-](?:${LETTERS}|t?[pg]))*|w?${NUMBER})`;
-const CUE = '(?:(?:tagged|marked|labell?ed|fits like|fits)(?: as)?(?: an?)?(?: size)?|sized?(?: is)?|sz\\.?)';
+const CUE = '(?:(?:tagged|marked|labell?ed|fits like)(?: as)?(?: an?)?(?: size)?|sized?(?: is)?|sz\\.?)';
 const WEARER = "(?<=\\b(?:(?:wo)?men|ladie|kid|boy|girl|youth|adult|unisex|petite)['’]?s?['’]? )";
 
-const shape = (source, flags = 'gi') => new RegExp(`${START}(?:${source})${END}${NOT_A_MEASURE}`, flags);
+const shape = (source, flags = 'gi') =>
+  new RegExp(`${START}(?:${source})(?:-sized?)?${END}${NOT_A_MEASURE}`, flags);
 
 /** Wording that can only be a size. The group `name`, where there is one, is the size without its lead-in. */
 const SIZE_SHAPES = [
   shape(`one[ -]size(?: fits (?:all|most))?`),
   shape(`${CUE}[ :-]*(?<name>${VALUE})`),
   shape(`${WEARER}${VALUE}${NOT_AN_ADJECTIVE}`),
-  shape(`${JEANS}|${LETTERS}/${LETTERS}|[2-6]?x{1,5}[sl]|${EXTRA_WORD}${NOT_AN_ADJECTIVE}`),
+  shape(
+    `${JEANS}|${LETTERS}/(?:${LETTERS}|t?[pg])|(?<!iphone )[2-6]?x{1,5}[sl]|${EXTRA_WORD}${NOT_AN_ADJECTIVE}`,
+  ),
   shape(`${SYSTEM} ?${NUMBER}|(?<!\\d )[SML]|[2-5]T|[1-4]X|\\d\\d?P|[3-5]\\dR|W[2-5]\\d`, 'g'),
 ];
 

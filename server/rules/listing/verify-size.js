@@ -55,11 +55,11 @@ function sizesOnTag(lines) {
 }
 
 /** The size in its usual short form when the tag shows it, otherwise null. A size from abroad keeps its system. */
-function verifySize(proposal, lines) {
+function verifySize(proposal, lines, printed = sizesOnTag(lines)) {
   const [wanted] = sizesIn(proposal ?? '');
   if (!wanted) return null;
   const isHome = ({ system }) => !system || system === 'US';
-  const matches = sizesOnTag(lines).filter(
+  const matches = printed.filter(
     ({ value, system }) => value === wanted.value && (!system || !wanted.system || system === wanted.system),
   );
   if (matches.length === 0) return null;
@@ -68,4 +68,4 @@ function verifySize(proposal, lines) {
   return [...(matches.some(isHome) ? [] : [matches[0].system]), wanted.value, ...cuts].join(' ');
 }
 
-module.exports = { verifySize };
+module.exports = { sizesOnTag, verifySize };

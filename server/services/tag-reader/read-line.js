@@ -6,6 +6,7 @@ const STRIP_HEIGHT = 48;
 const MAX_STRIP_WIDTH = 1200;
 const SHORT_LINE = 10;
 const CREDIBLE = 0.7;
+const SPLIT_BY_CASE = 0.6;
 const UNANIMOUS = 0.9;
 // The OCR stays sure of itself well into a blur, where it takes 8 for S and 36 for 34.
 const CRISPNESS = { legible: 0.12, exact: 0.16 };
@@ -47,7 +48,7 @@ function settle(loose, tight) {
   // S and X look the same in either case, which splits the score of a letter that is in no doubt.
   const onlyCaseInDoubt =
     loose.every((reading) => allies.includes(reading)) &&
-    best.confidence >= CREDIBLE &&
+    best.confidence >= SPLIT_BY_CASE &&
     /^[SX]+$/.test(signsOf(best.text));
   return {
     text: best.text,
@@ -69,6 +70,10 @@ async function readLine(ocr, picture, box) {
   const inFocus = crispness >= CRISPNESS.exact;
   const first = await ocr.readStrip(strip);
   if (signsOf(first.text).length > SHORT_LINE) return { ...first, exact: inFocus };
+  // One letter in a wide box has lost its top and bottom.
+  if (signsOf(first.text).length === 1 && box.width > 1.2 * box.height && box.width < 2.5 * box.height) {
+    return readLine(ocr, picture, grow(box, 0, (box.width - box.height) / 2));
+  }
 
   const read = async (framing) => ocr.readStrip(await cutStrip(picture, framing));
   // Wide takes in a letter that the box missed, and tight leaves out a ring printed around a size.

@@ -13,15 +13,21 @@ const { clip, cut, decode, turn, wholeOf } = require('./pictures');
 const { isUpsideDown, readLine } = require('./read-line');
 
 const SURVEY_SIDE = 736;
-const CLOSE_SIDES = [800, 416];
-const MAX_ZOOM = 2;
+const CLOSE_SIDE = 704;
+// The detector overlooks a lone letter unless lines are about this tall, so smaller print is searched again, enlarged.
+const LONE_LETTER_HEIGHT = 36;
+const CLOSEST_SIDE = 1280;
+const FEW_LINES = 6;
+const LEAST_MARGIN = 280;
+const MAX_ZOOM = 2.5;
 const MAX_LINES = 40;
 
+const scaleFor = (area, side) => Math.min(MAX_ZOOM, side / Math.max(area.width, area.height));
 const middleOf = (area) => area.top + area.height / 2;
 
 /** The boxes of print within `area`, found with its longer side scaled to `side`. */
 async function findBoxes(ocr, picture, area, side) {
-  const scale = Math.min(MAX_ZOOM, side / Math.max(area.width, area.height));
+  const scale = scaleFor(area, side);
   const boxes = await ocr.findBoxes(await cut(picture, area, scale));
   return boxes.map((box) => box.map(({ x, y }) => ({ x: area.left + x / scale, y: area.top + y / scale })));
 }
@@ -35,16 +41,26 @@ async function setUpright(ocr, photo, boxes, slant) {
   return (await isUpsideDown(ocr, level.picture, level.areas)) ? turnedBy(180 - slant) : level;
 }
 
-/** The size often sits on a small tab beside the label, so the closer look takes in the label's surroundings. */
+/** The size often sits on a small tab beside the label, so a closer look takes in the print's surroundings. */
+function surroundingsOf(areas, picture) {
+  if (areas.length === 0) return wholeOf(picture);
+  const print = union(areas);
+  const margin = Math.max(LEAST_MARGIN, print.width / 2, print.height / 2);
+  return clip(picture, grow(print, margin, 0.75 * margin));
+}
+
 async function findLines(ocr, { picture, areas }) {
-  const print = areas.length > 0 ? union(areas) : wholeOf(picture);
-  const label = clip(picture, grow(print, 0.5 * Math.max(print.width, print.height)));
   const lines = [];
-  const addNew = (found) => {
-    const isNew = (area) => lines.every((line) => covered(area, line) < 0.4 && covered(line, area) < 0.4);
-    lines.push(...joinRows(found).filter(isNew));
-  };
-  for (const side of CLOSE_SIDES) addNew((await findBoxes(ocr, picture, label, side)).map(areaAround));
+  const isNew = (area) => lines.every((line) => covered(area, line) < 0.4 && covered(line, area) < 0.4);
+  const addNew = (found) => lines.push(...joinRows(found).filter(isNew));
+  const search = async (area, side) => addNew((await findBoxes(ocr, picture, area, side)).map(areaAround));
+
+  const label = surroundingsOf(areas, picture);
+  await search(label, CLOSE_SIDE);
+  const small = lines.filter((line) => line.height * scaleFor(label, CLOSE_SIDE) < LONE_LETTER_HEIGHT);
+  if (lines.length > 0 && (lines.length < FEW_LINES || small.length > lines.length / 4)) {
+    await search(surroundingsOf(lines, picture), CLOSEST_SIDE);
+  }
   addNew(areas);
   return joinRows(lines);
 }
