@@ -62,10 +62,8 @@ test.each([
   ['live', 1],
   ['none', 0],
 ])('deleting a draft whose publish got no reply ends whatever went live: %s', async (state, ended) => {
-  const { sales, ebay, api, endings } = await phoneWith(stockItem(1, { title: 'Parka', askingPrice: 4000 }));
-  api.failure = 'NO_REPLY';
-  await expect(ebay.publish({ itemId: ID })).rejects.toMatchObject({ code: 'NO_REPLY' });
-  api.failure = null;
+  const { sales, preferences, api, endings } = await phoneWith(stockItem(1));
+  await preferences.save({ ebayInDoubt: [ID] });
   api.replies[`GET ${LISTING}`] = () => ({ state, listingId: '1100' });
   await sales.deleteItem(ID);
   expect(endings()).toBe(ended);
