@@ -47,6 +47,7 @@ export const Size = {
   dialog: 440,
   sheet: 560,
   tallScreen: 700,
+  wideScreen: 360,
 };
 
 export const Opacity = { pressed: 0.65, disabled: 0.5 };
