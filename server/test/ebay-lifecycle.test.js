@@ -63,8 +63,8 @@ test("one user can't read, revise or end another's listing", async () => {
     busy: false,
     listingId: null,
     url: null,
-    photos: [],
   });
+  assert.deepEqual(await sameId.sentPhotos(), []);
   await sameId.uploadMissing();
   await sameId.revise().expect(404);
   await sameId.end().expect(404);

@@ -51,7 +51,6 @@ test('a SKU with no offers, which eBay answers with 404, is simply unlisted', as
     busy: false,
     listingId: null,
     url: null,
-    photos: [],
   });
 });
 

@@ -89,6 +89,7 @@ const ROUTES = {
   'GET /ebay/categories/*': noBody,
   'GET /ebay/sales?since=*': noBody,
   'GET /ebay/listings/*': noBody,
+  'GET /ebay/listings/*/photos': noBody,
   'DELETE /ebay/listings/*': noBody,
   [`POST /ebay/listings/${ID}/photos/photo*`]: () => multipart('photo'),
   'POST /ebay/quote': () => json(offer),

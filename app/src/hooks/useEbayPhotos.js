@@ -1,29 +1,17 @@
-import { useCallback, useMemo } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useCallback, useState } from 'react';
+import { photoNamesFor } from '../utils/ebayForm';
 import useAccount from './useAccount';
 import useRemote from './useRemote';
 
-/** Sends those of `names` that aren't in `atEbay`, while the seller reviews. With no `atEbay` yet, it waits. */
-export default function useEbayPhotos(itemId, names, atEbay) {
+/** Sends eBay the item's photos that it lacks, while the seller reviews. `reload` carries on after a failure. */
+export default function useEbayPhotos(item) {
   const { ebay } = useAccount();
-  const arrivals = useMemo(() => createStore(() => atEbay ?? []), [atEbay]);
-  const arrived = useStore(arrivals);
+  const [sent, setSent] = useState(0);
+  const names = photoNamesFor(item);
   const namesKey = JSON.stringify(names);
-
   const send = useCallback(
-    (signal) => {
-      const missing = JSON.parse(namesKey).filter((name) => !arrivals.getState().includes(name));
-      const onSent = (name) => arrivals.setState((before) => [...before, name], true);
-      return ebay.sendPhotos(itemId, missing, { onSent, signal });
-    },
-    [ebay, itemId, namesKey, arrivals],
+    (signal) => ebay.sendPhotos(item.id, JSON.parse(namesKey), { onProgress: setSent, signal }),
+    [ebay, item.id, namesKey],
   );
-  const { error, loading, done } = useRemote(atEbay ? send : null);
-  return {
-    error,
-    loading,
-    done,
-    total: names.length,
-    sent: names.filter((name) => arrived.includes(name)).length,
-  };
+  return { ...useRemote(send), total: names.length, sent };
 }

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { listingProblems } from '@flipwren/common/ebay/listing';
-import { listingOf, photoNamesFor, withAnswer } from '../utils/ebayForm';
+import { listingOf, withAnswer } from '../utils/ebayForm';
 import useAccount from './useAccount';
 import useAction from './useAction';
 import useEbayCategory from './useEbayCategory';
-import useEbayPhotos from './useEbayPhotos';
 import useRemote from './useRemote';
 
 const NO_RULES = { id: null, aspects: [], conditions: [] };
@@ -14,15 +13,14 @@ const TYPING_PAUSE_MS = 700;
  * The publish form at work. Photos go up and the fee is quoted while the seller reviews, so that Publish has
  * little left to do. `atEbay` is the useRemote of the item's listing.
  */
-export default function useEbayReview(item, setup, atEbay, onPublished) {
+export default function useEbayReview({ item, setup, atEbay, photos, onPublished }) {
   const { ebay, listings } = useAccount();
   const [tried, setTried] = useState(false);
   const [edited, setEdited] = useState(false);
-  const { state, listingId, photos: photosAtEbay } = atEbay.data;
+  const { state, listingId } = atEbay.data;
   const isLive = state === 'live';
 
   const category = useEbayCategory(item);
-  const photos = useEbayPhotos(item.id, photoNamesFor(item), atEbay.loading ? null : photosAtEbay);
   const rules = category.rules ?? NO_RULES;
   const listing = listingOf(item, rules, setup);
   const problems = {
@@ -91,8 +89,7 @@ export default function useEbayReview(item, setup, atEbay, onPublished) {
     submit() {
       setTried(true);
       send.clearError();
-      // Reading the listing again tells which photos are missing, and so sends them.
-      if (failure?.field === 'photos') reloadListing();
+      if (photos.error || failure?.field === 'photos') photos.reload();
       else if (isComplete) send.run();
     },
   };

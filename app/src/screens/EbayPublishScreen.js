@@ -9,6 +9,7 @@ import EmptyState from '../components/EmptyState';
 import WithItem from '../components/item/WithItem';
 import Screen from '../components/Screen';
 import useAccount from '../hooks/useAccount';
+import useEbayPhotos from '../hooks/useEbayPhotos';
 import useListing from '../hooks/useListing';
 import useRemote from '../hooks/useRemote';
 import { whyBlocked } from '../utils/readiness';
@@ -19,6 +20,7 @@ function Listing({ item, setup }) {
   const [published, setPublished] = useState(null);
   const [relisting, setRelisting] = useState(false);
   const atEbay = useRemote(useCallback(() => ebay.readListing(item.id), [ebay, item.id]));
+  const photos = useEbayPhotos(item);
   const state = atEbay.data?.state;
   useLayoutEffect(() => {
     if (state === 'live') navigation.setOptions({ title: 'eBay listing' });
@@ -38,7 +40,7 @@ function Listing({ item, setup }) {
       </Screen>
     );
   }
-  return <ReviewForm item={item} setup={setup} atEbay={atEbay} onPublished={setPublished} />;
+  return <ReviewForm item={item} setup={setup} atEbay={atEbay} photos={photos} onPublished={setPublished} />;
 }
 
 function PublishItem({ item: stored }) {

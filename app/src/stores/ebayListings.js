@@ -66,15 +66,18 @@ export function createEbayListings({ records, photos, services }, call) {
     }
   }
 
-  /** Calls `onSent(name)` as each arrives. After a failure, or once `signal` aborts, no more are begun. */
-  async function sendPhotos(itemId, names, { onSent, signal }) {
-    const waiting = [...names];
+  /** `onProgress` hears how many eBay has. After a failure, or once `signal` aborts, no more are begun. */
+  async function sendPhotos(itemId, names, { onProgress, signal }) {
+    const atEbay = await call('GET', `/listings/${itemId}/photos`, { signal });
+    const waiting = names.filter((name) => !atEbay.photos.includes(name));
+    let sent = names.length - waiting.length;
+    onProgress(sent);
     let failure = null;
     async function sendWaiting() {
       while (waiting.length > 0 && !failure && !signal.aborted) {
         const name = waiting.shift();
         await sendPhoto(itemId, name).then(
-          () => onSent(name),
+          () => signal.aborted || onProgress((sent += 1)),
           (error) => (failure ??= error),
         );
       }

@@ -12,7 +12,7 @@ const {
   readListing,
   reviseListing,
 } = require('../../workflows/ebay/listings');
-const { uploadPhoto } = require('../../workflows/ebay/photos');
+const { listSentPhotos, uploadPhoto } = require('../../workflows/ebay/photos');
 const { loadCategory, suggestCategories } = require('../../workflows/ebay/taxonomy');
 const { EBAY_ID, isText, itemIdField, itemIdParam, listingFields, photoNameParam } = require('./fields');
 
@@ -50,6 +50,7 @@ function listingRoutes(parts) {
     },
   );
 
+  router.get('/listings/:itemId/photos', signedIn, validateItem, answerWith(listSentPhotos));
   router.get('/listings/:itemId', signedIn, validateItem, answerWith(readListing));
   router.delete('/listings/:itemId', signedIn, validateItem, answerWith(endListing));
   router.post('/quote', signedIn, readJson, validateListing, answerWith(quoteListing));

@@ -59,6 +59,7 @@ function itemOf(api, listing, itemId = randomUUID()) {
   const send = (action) => (changes, extra) =>
     api.post(`/ebay/${action}`).send({ itemId, listing: { ...listing, ...changes }, ...extra });
   const read = () => dataOf(api.get(`/ebay/listings/${itemId}`));
+  const sentPhotos = async () => (await dataOf(api.get(`/ebay/listings/${itemId}/photos`))).photos;
   const upload = async (name, bytes) =>
     api
       .post(`/ebay/listings/${itemId}/photos/${name}`)
@@ -66,9 +67,10 @@ function itemOf(api, listing, itemId = randomUUID()) {
   return {
     itemId,
     read,
+    sentPhotos,
     upload,
     async uploadMissing() {
-      const { photos } = await read();
+      const photos = await sentPhotos();
       return Promise.all(listing.photos.filter((name) => !photos.includes(name)).map((name) => upload(name)));
     },
     quote: send('quote'),

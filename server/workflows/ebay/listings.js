@@ -26,16 +26,8 @@ async function readListing(parts, item) {
   const { api } = await openSeller(parts, item.userId);
   // Asked first: once no request is at work, the offer read next holds whatever that request did.
   const busy = await isListingLocked(parts.db, item);
-  const [offer, photoUrls] = await Promise.all([
-    api.findOffer(skuOf(item.itemId)),
-    findPhotoUrls(parts.db, item),
-  ]);
-  return {
-    state: stateOf(offer),
-    busy,
-    ...linkTo(parts, offer?.listing?.listingId),
-    photos: [...photoUrls.keys()],
-  };
+  const offer = await api.findOffer(skuOf(item.itemId));
+  return { state: stateOf(offer), busy, ...linkTo(parts, offer?.listing?.listingId) };
 }
 
 /** Checks the listing, and gives what eBay holds now with the bodies that would replace it. */

@@ -1,7 +1,7 @@
 // Sends one listing photo to eBay, without its metadata, and notes where eBay put it.
 const { LISTING_PHOTO_SIDE } = require('@flipwren/common/limits');
 const sharp = require('sharp');
-const { savePhotoUrl } = require('../../queries/ebay-listings');
+const { findPhotoUrls, savePhotoUrl } = require('../../queries/ebay-listings');
 const { refused } = require('../../rules/ebay/refusals');
 const { normalisePhoto } = require('../../services/photos');
 const { openSeller } = require('./seller');
@@ -22,4 +22,6 @@ async function uploadPhoto(parts, { userId, itemId, name, photo }) {
   await savePhotoUrl(parts.db, { userId, itemId, name, url: maxDimensionImageUrl ?? imageUrl, expiresAt });
 }
 
-module.exports = { uploadPhoto };
+const listSentPhotos = async ({ db }, item) => ({ photos: [...(await findPhotoUrls(db, item)).keys()] });
+
+module.exports = { listSentPhotos, uploadPhoto };

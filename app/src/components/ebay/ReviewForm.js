@@ -40,8 +40,8 @@ function scrollTo(scroller, view) {
   view?.measureLayout(scroller.getInnerViewRef(), (_x, y) => scroller.scrollTo({ y: y - Spacing.md }));
 }
 
-export default function ReviewForm({ item, setup, atEbay, onPublished }) {
-  const review = useEbayReview(item, setup, atEbay, onPublished);
+export default function ReviewForm({ item, setup, atEbay, photos, onPublished }) {
+  const review = useEbayReview({ item, setup, atEbay, photos, onPublished });
   const { listing, failure, rules } = review;
   const typed = typedValues(item);
   const scroller = useRef(null);
