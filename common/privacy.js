@@ -3,7 +3,7 @@ const PRIVACY_SECTIONS = [
   {
     heading: 'What stays on your phone',
     paragraphs: [
-      'Your recent checks, hauls, inventory, costs, sales, settings and photos are stored on your phone. The server has no copy of your stock book. Exports, backups and shared images go only where you send them.',
+      'Your recent checks, hauls, inventory, costs, sales, settings and photos are stored on your phone. The server has no copy of your stock book. An iPhone includes them in its own iCloud or computer backup. Exports, backups and shared images go only where you send them.',
       'Flipwren has no advertising, no analytics and no trackers. It never asks for your location, contacts or microphone, and your data is not sold.',
     ],
   },

@@ -1,18 +1,32 @@
 // A question or message over the screen. Each of `choices` is a Button's props and the `value` it answers with.
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Colors, Radius, Size, Spacing } from '../constants/theme';
 import Button from './Button';
 import Txt from './Txt';
 
-export default function Dialog({ title, message, choices, onAnswer }) {
-  return (
+// iOS refuses to present a Modal while another is up or leaving, and a dialog can come at any moment.
+function Overlay({ label, onBack, children }) {
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+  ) : (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onAnswer(null)}
+      aria-label={label}
+      onRequestClose={onBack}
     >
+      {children}
+    </Modal>
+  );
+}
+
+export default function Dialog({ title, message, choices, onAnswer }) {
+  useEffect(() => void Keyboard.dismiss(), []);
+  return (
+    <Overlay label={title} onBack={() => onAnswer(null)}>
       <View style={styles.scrim}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Txt variant="heading" role="heading">
@@ -26,7 +40,7 @@ export default function Dialog({ title, message, choices, onAnswer }) {
           ))}
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 // A labelled text input with its error beneath. `flagged` marks it as needing to be confirmed.
 // A multiline field grows with its text, from one line when it is `short`.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Colors, FontSize, Radius, Size, Spacing, Tones } from '../constants/theme';
 import Column from './Column';
@@ -21,10 +21,19 @@ export default function Field({
   ...input
 }) {
   const [focused, setFocused] = useState(false);
-  const trackFocus = (isFocused, notify) => (event) => {
-    setFocused(isFocused);
-    notify?.(event);
-  };
+  const box = useRef(null);
+
+  function focus(event) {
+    setFocused(true);
+    // iOS leaves selectTextOnFocus undone on a tap or autoFocus.
+    if (input.selectTextOnFocus) box.current?.setSelection?.(0, input.value.length);
+    onFocus?.(event);
+  }
+
+  function blur(event) {
+    setFocused(false);
+    onBlur?.(event);
+  }
 
   return (
     <Column gap="xs" style={style}>
@@ -39,10 +48,11 @@ export default function Field({
       >
         {prefix ? <Txt tone="muted">{prefix}</Txt> : null}
         <TextInput
+          ref={box}
           aria-label={label}
           placeholderTextColor={Colors.hint}
-          onFocus={trackFocus(true, onFocus)}
-          onBlur={trackFocus(false, onBlur)}
+          onFocus={focus}
+          onBlur={blur}
           style={[styles.input, input.multiline && styles.multiline, short && styles.short]}
           {...input}
         />

@@ -1,7 +1,15 @@
 // A sheet at the foot of the screen. Render it only while it is open, so that its form starts afresh.
 // A sheet with a `footer` holds a form, so a stray tap outside it doesn't throw away what was typed.
 import { useEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Size, Spacing } from '../constants/theme';
 import Column from './Column';
@@ -11,7 +19,11 @@ import Txt from './Txt';
 
 export default function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const [drop] = useState(() => new Animated.Value(Size.photo));
+  const [drop] = useState(() => {
+    // The sheet makes room only for a keyboard that opens after it, so this comes before any field's autoFocus.
+    Keyboard.dismiss();
+    return new Animated.Value(Size.photo);
+  });
   useEffect(() => {
     Animated.timing(drop, { toValue: 0, duration: 140, useNativeDriver: false }).start();
   }, [drop]);

@@ -4,8 +4,7 @@ import usePrompts from './usePrompts';
 
 /**
  * Wraps what a button does: a second tap is ignored while the first is at work, and a failure is shown in a
- * dialog. With `inline` the caller shows `error` itself, as it must in a sheet or a modal screen, over which
- * iOS presents no dialog.
+ * dialog. With `inline` the caller shows `error` itself, as a form does.
  */
 export default function useAction(work, { inline = false } = {}) {
   const { tell } = usePrompts();

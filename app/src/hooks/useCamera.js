@@ -56,6 +56,7 @@ export default function useCamera() {
     viewProps: focused && permission?.granted && state !== 'broken' ? viewProps : null,
     torch,
     toggleTorch: () => setTorch(!torch),
+    canAskAgain: permission?.canAskAgain,
     askPermission,
     restart: () => setState('starting'),
     capture: () => capture(view.current),

@@ -9,7 +9,9 @@ const noReply = () =>
 
 function failureOf(error) {
   if (axios.isCancel(error)) return new UserError('That was cancelled.', { code: 'CANCELLED' });
-  if (error.code === 'ETIMEDOUT') return new UserError('That took too long. Try again.', { code: 'TIMEOUT' });
+  // Android reports a timeout as a network error whose text is "timeout".
+  if (error.code === 'ETIMEDOUT' || error.request?.responseText === 'timeout')
+    return new UserError('That took too long. Try again.', { code: 'TIMEOUT' });
   return noReply();
 }
 

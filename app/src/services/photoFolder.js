@@ -1,7 +1,7 @@
 // One account's photo files. Records hold only names, since iOS moves the documents folder on update.
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-
+import { UserError } from '../utils/errors';
 import { deleteIfThere } from './scratchFiles';
 
 export function photoFolder(accountId) {
@@ -24,7 +24,12 @@ export function photoFolder(accountId) {
   return {
     keep: (temporaryUri, name) => add(name, (draft) => new File(temporaryUri).copy(draft)),
     write: (name, bytes) => add(name, (draft) => draft.write(bytes)),
-    uriOf: async (name) => fileOf(name).uri,
+    async uriOf(name) {
+      // Uploading a file that isn't there would fail as if the phone were offline.
+      if (!fileOf(name).exists)
+        throw new UserError('A photo is missing from this phone. Take it again.', { code: 'BAD_PHOTO' });
+      return fileOf(name).uri;
+    },
     read: async (name) => fileOf(name).bytes(),
     names: async () => (folder.exists ? folder.list().map((file) => file.name) : []),
     remove: async (names) => names.map(fileOf).forEach(deleteIfThere),

@@ -1,4 +1,5 @@
 // Getting a picture from the library or the system camera, and re-encoding it for keeping.
+import { Platform } from 'react-native';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { CHECK_PHOTO_SIDE, LISTING_PHOTO_SIDE } from '@flipwren/common/limits';
@@ -10,6 +11,10 @@ export const FOR_LISTING = { side: LISTING_PHOTO_SIDE, quality: 0.8 };
 const unreadable = (cause) =>
   new UserError('That picture couldn’t be opened. Try another one.', { code: 'BAD_PHOTO', cause });
 
+// iOS answers while its picker is still sliding away, and presents nothing else until it has gone.
+const PICKER_CLOSING_MS = Platform.OS === 'ios' ? 600 : 0;
+const onceClosed = (assets) => new Promise((resolve) => setTimeout(resolve, PICKER_CLOSING_MS, assets ?? []));
+
 /** Up to `limit` pictures from the library, each `{ uri, width, height }`. None when the user backs out. */
 export async function pickPictures(limit = 1) {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
@@ -17,7 +22,7 @@ export async function pickPictures(limit = 1) {
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
   }).catch((cause) => Promise.reject(unreadable(cause)));
-  return assets ?? [];
+  return onceClosed(assets);
 }
 
 /** One picture from the system camera, in a list like `pickPictures`. */
@@ -25,7 +30,7 @@ export async function snapPictures() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new UserError('Allow the camera in your phone’s settings, or choose from the library.');
   const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
-  return assets ?? [];
+  return onceClosed(assets);
 }
 
 /** A temporary JPEG of the picture: upright, no longer than `side`, and without metadata such as GPS. */

@@ -37,6 +37,9 @@ export default function CameraCard({ camera, onPick }) {
         <Txt tone="muted">{text}</Txt>
         <Button small title={mend} onPress={mending.run} />
         <Button small variant="outline" title="Choose from library" onPress={onPick} />
+        {camera.obstacle === 'denied' && camera.canAskAgain ? (
+          <Button small variant="link" title="Ask me again" onPress={camera.askPermission} />
+        ) : null}
       </Card>
     </ScrollView>
   );
