@@ -50,7 +50,9 @@ module.exports = defineConfig([
   {
     files: RELEASE_CODE,
     ignores: ['*/test/**'],
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      'import/named': 'error',
       'import/no-cycle': ['error', { commonjs: true, ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_BOUNDARIES }],
     },

@@ -129,3 +129,11 @@ describe('at the shutter', () => {
     expect(sent()).toMatchObject([{ tagPrice: '300' }]);
   });
 });
+
+test("a new single check doesn't sit out the pause left by a dead spot", async () => {
+  api.failure = 'NO_REPLY';
+  await snap(phone.account);
+  await pass(32_000);
+  api.failure = null;
+  expect(checkOf(await snap(phone.account)).status).toBe('done');
+});

@@ -23,7 +23,7 @@ test('"Add all Buys" adds only the Buys that were kept, and two taps add nothing
 test('a Buy that was put back stays out', async () => {
   await snap(account, { inScan: true });
   await account.hauls.addScanBuys();
-  await account.hauls.putBack(inHaul()[0].id);
+  await account.sales.deleteItem(inHaul()[0].id);
   expect(await account.hauls.addScanBuys()).toBe(0);
 });
 

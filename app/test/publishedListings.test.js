@@ -1,4 +1,5 @@
 // A listing that the app published can't be managed in eBay's Seller Hub, so the app must never just forget one.
+import { UserError } from '../src/utils/errors';
 import { mayBeStillListedWhereSold } from '../src/utils/sales';
 import { settle, startPhone } from './support/phone';
 import { NEW_YEAR, putItems, soldItem, stockItem } from './support/stock';
@@ -86,4 +87,42 @@ test('a sale read from eBay is no slip, and Mark sold doesn’t overwrite it', a
   );
   expect(stored()).toMatchObject({ soldMarket: 'ebay', soldPrice: 4000 });
   expect(mayBeStillListedWhereSold(stored())).toBe(false);
+});
+
+describe('a listing that has sold on eBay', () => {
+  const order = { itemId: ID, orderId: '12-34', listingId: '1100', price: 4000, fee: 600, soldAt: NEW_YEAR };
+
+  async function phoneWithOrders() {
+    const phone = await phoneWith(stockItem(1, { on }));
+    const orders = [];
+    phone.api.replies['GET /ebay/sales'] = () => ({ sales: orders, readAt: NEW_YEAR });
+    phone.api.replies[`GET ${LISTING}`] = () => ({ state: 'sold', listingId: '1100' });
+    phone.api.replies[`DELETE ${LISTING}`] = () =>
+      Promise.reject(new UserError('It has sold.', { code: 'EBAY_REFUSED', field: 'sold' }));
+    await settle(phone.userStore.setState({ ebayAvailable: true, ebayConnected: true }));
+    orders.push(order);
+    return { ...phone, orders };
+  }
+
+  test('is recorded as sold before it can be listed again', async () => {
+    const { ebay, stored } = await phoneWithOrders();
+    await ebay.readListing(ID);
+    expect(stored()).toMatchObject({ state: 'sold', soldFee: 600 });
+  });
+
+  test("can't be deleted before the seller has heard of the sale", async () => {
+    const { sales, stored } = await phoneWithOrders();
+    await expect(sales.deleteItem(ID)).rejects.toMatchObject({ field: 'sold' });
+    expect(stored()).toBeDefined();
+  });
+
+  test('can be ticked off once its order is cancelled and the item has sold elsewhere', async () => {
+    const { ebay, sales, orders, stored } = await phoneWithOrders();
+    await ebay.syncSales();
+    orders[0] = { ...order, cancelled: true };
+    await ebay.syncSales();
+    await sales.correctSale(ID, { price: 3500, market: 'depop', at: NEW_YEAR });
+    await sales.setRemoved(ID, 'ebay', true);
+    expect(stored().postings[0].removed).toBe(true);
+  });
 });

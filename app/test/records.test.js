@@ -17,7 +17,6 @@ test('a change that spans records is one write, with a key for each record', asy
   expect(multiSet).toHaveBeenCalledTimes(1);
   expect(multiSet.mock.calls[0][0].map(([key]) => key.split('/')[2]).sort()).toEqual([
     'checks',
-    'format',
     'hauls',
     'items',
   ]);
@@ -64,7 +63,7 @@ test('a photo stays until its last record goes', async () => {
   await settle(await phone.account.checks.remove(id));
   expect(await phone.account.photos.names()).toEqual([`${id}.jpg`]);
   await phone.restart();
-  await settle(await phone.account.hauls.putBack(all('items')[0].id));
+  await settle(await phone.account.sales.deleteItem(all('items')[0].id));
   expect(await phone.account.photos.names()).toEqual([]);
 });
 
@@ -76,4 +75,25 @@ test('a check can be made before the stock has loaded', async () => {
   const id = await snap(phone.account);
   expect(phone.account.records.get('checks', id).status).toBe('done');
   expect(phone.account.records.store.getState().loaded.items).toBeUndefined();
+});
+
+test('a damaged record on a full disk still lets the rest load', async () => {
+  await snap(phone.account);
+  storage.rows.set(`${root}checks/broken`, '{');
+  storage.failsWrite = () => true;
+  await phone.restart();
+  expect([all('checks').length, storage.rows.get(`${root}checks/broken`)]).toEqual([1, '{']);
+});
+
+test('a write that fails part-way leaves nothing behind', async () => {
+  const id = await snap(phone.account);
+  const { multiSet } = storage;
+  jest
+    .spyOn(storage, 'multiSet')
+    .mockImplementationOnce((rows) =>
+      multiSet(rows.slice(0, 2)).then(() => Promise.reject(new Error('full'))),
+    );
+  await expect(phone.account.hauls.addCheck(id)).rejects.toMatchObject({ code: 'NOT_SAVED' });
+  await phone.restart();
+  expect([all('items'), all('hauls')]).toEqual([[], []]);
 });

@@ -1,3 +1,4 @@
+import { UserError } from '../src/utils/errors';
 import { snap } from './support/finds';
 import { memoryServices } from './support/memoryServices';
 import { settle, startPhone } from './support/phone';
@@ -71,4 +72,18 @@ describe('a subscription on this phone', () => {
     const phone = await startPhone({ email: 'free@example.com', services: memoryServices({ billing }) });
     expect(receiptsSent(phone)).toEqual([]);
   });
+});
+
+test.each([
+  ['erases the data once the sign-in proves gone', 'SIGNED_OUT', 0],
+  ['keeps the data when the account proves alive', null, 1],
+])('a deletion whose reply was lost %s', async (_, failure, photosLeft) => {
+  const phone = await startPhone();
+  const { api, presence } = phone.services;
+  const { photos } = phone.account;
+  await snap(phone.account);
+  api.replies['DELETE /account'] = () => Promise.reject(new UserError('No reply.', { code: 'NO_REPLY' }));
+  await expect(phone.session.deleteAccount()).rejects.toMatchObject({ code: 'NO_REPLY' });
+  for (api.failure of [failure, 'SIGNED_OUT']) await settle(presence.comeForward());
+  expect(await photos.names()).toHaveLength(photosLeft);
 });

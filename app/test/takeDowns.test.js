@@ -57,6 +57,7 @@ test('a slow sign-out doesn’t cancel the reminders of the sign-in after it', a
   jest
     .spyOn(reminders, 'cancel')
     .mockImplementationOnce((id) => new Promise((resolve) => (finish = resolve)).then(() => cancel(id)));
+  phone.session.signOut();
   await phone.signIn();
   finish();
   expect(await pendingOn(phone)).toMatchObject([{ id: ID }]);

@@ -76,7 +76,12 @@ test('"No brand" and confirmations outlast writing again', () => {
   const answered = ['title', 'brand', 'size'].reduce(withConfirmed, write(blank));
   expect(write(answered).needsConfirm).toEqual([]);
   expect(write(withField(answered, 'brand', 'Lee')).needsConfirm).toEqual([]);
-  expect(write(answered, { title: 'Silk Jacket' }).needsConfirm).toEqual(['title']);
+  const retitled = write(answered, { title: 'Silk Jacket' });
+  expect(retitled.title).toBe(answered.title);
+  expect(withOffersTaken(retitled, ['title'])).toMatchObject({
+    title: 'Silk Jacket',
+    needsConfirm: ['title'],
+  });
   const read = write(answered, READ);
   expect(read).toMatchObject({ brand: null, title: KEYWORDS });
   expect(withOffersTaken(read, ['brand', 'size'])).toMatchObject(READ);

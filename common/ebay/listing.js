@@ -1,8 +1,9 @@
 // What makes a listing fit for eBay, checked by the publish form and again by the server.
+const { marketById } = require('../markets');
 const { MAX_PHOTOS, MAX_PRICE } = require('../limits');
 const { aspectProblems } = require('./aspects');
 
-const TITLE_LIMIT = 80;
+const TITLE_LIMIT = marketById('ebay').titleLimit;
 const CONDITION_NOTE_LIMIT = 1000;
 const DESCRIPTION_LIMIT = 50_000;
 /** Photos that the app sends side by side. A phone opens few connections to one server. */

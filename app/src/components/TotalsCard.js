@@ -1,6 +1,6 @@
 // An accent card with one large figure over a few smaller ones. Each is `[name, value]`.
 import { StyleSheet } from 'react-native';
-import { Colors, Spacing } from '../constants/theme';
+import { Spacing } from '../constants/theme';
 import Card from './Card';
 import Column from './Column';
 import Row from './Row';
@@ -21,7 +21,7 @@ function Figure({ figure: [name, value], variant = 'heading' }) {
 
 export default function TotalsCard({ label, main, figures }) {
   return (
-    <Card role="group" aria-label={label} style={styles.card}>
+    <Card role="group" aria-label={label} filled>
       <Figure figure={main} variant="hero" />
       <Row wrap gap="lg" style={styles.figures}>
         {figures.map((figure) => (
@@ -33,6 +33,5 @@ export default function TotalsCard({ label, main, figures }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderColor: Colors.accent, backgroundColor: Colors.accent },
   figures: { rowGap: Spacing.sm },
 });

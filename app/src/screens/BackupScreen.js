@@ -9,11 +9,12 @@ import RestoreTotals from '../components/files/RestoreTotals';
 import SeeInventory from '../components/files/SeeInventory';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import Txt from '../components/Txt';
 import useAccount from '../hooks/useAccount';
 import useAction from '../hooks/useAction';
 import useJob from '../hooks/useJob';
 import useSettings from '../hooks/useSettings';
-import useStayForJob from '../hooks/useStayForJob';
+import useLeaveWarning from '../hooks/useLeaveWarning';
 import { counted, dayName, fileSize } from '../services/formats';
 
 const ABOUT = [
@@ -39,6 +40,8 @@ export default function BackupScreen() {
   useEffect(() => () => void backup?.close().catch(() => {}), [backup]);
 
   const shareAgain = useAction(() => made.share());
+  // The phone doesn't say whether its share sheet saved the file or was dismissed, so only the seller can.
+  const markKept = useAction(() => made.markKept().then(() => setMade({ ...made, isKept: true })));
   const make = useJob(async (stage) => {
     setMade(null);
     const file = await stockFiles.makeBackup(stage('Making your backup…'));
@@ -56,7 +59,8 @@ export default function BackupScreen() {
   });
 
   const running = [make, open, restore].find((job) => job.progress);
-  useStayForJob(Boolean(running), {
+  useLeaveWarning(Boolean(running), {
+    action: 'Stop and leave',
     title: running === make ? 'Stop the backup?' : 'Stop restoring?',
     message: 'Everything on this phone stays as it is.',
   });
@@ -71,18 +75,26 @@ export default function BackupScreen() {
     );
   }
 
-  const actions = (
-    <>
-      <Button title="Back up now" disabled={open.busy} onPress={make.run} />
-      <Button
-        variant="link"
-        title="Restore from a backup"
-        busy={open.busy}
-        disabled={make.busy}
-        onPress={open.run}
-      />
-    </>
-  );
+  const actions =
+    made && !made.isKept ? (
+      <>
+        <Txt bold center>
+          Did you save the file off this phone?
+        </Txt>
+        <Button title="Yes, it’s saved" onPress={markKept.run} />
+      </>
+    ) : (
+      <>
+        <Button title="Back up now" disabled={open.busy} onPress={make.run} />
+        <Button
+          variant="link"
+          title="Restore from a backup"
+          busy={open.busy}
+          disabled={make.busy}
+          onPress={open.run}
+        />
+      </>
+    );
   return (
     <Screen footer={running ? <JobFooter job={running} /> : actions}>
       {lastBackupAt ? (

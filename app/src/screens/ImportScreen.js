@@ -10,7 +10,7 @@ import SeeInventory from '../components/files/SeeInventory';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import useCsvImport from '../hooks/useCsvImport';
-import useStayForJob from '../hooks/useStayForJob';
+import useLeaveWarning from '../hooks/useLeaveWarning';
 import { counted } from '../services/formats';
 
 const HOW = [
@@ -34,7 +34,8 @@ const HOW = [
 export default function ImportScreen() {
   const flow = useCsvImport();
   const { preview, saved, choose, save } = flow;
-  useStayForJob(save.busy, {
+  useLeaveWarning(save.busy, {
+    action: 'Stop and leave',
     title: 'Stop importing?',
     message: 'What has been saved stays. Import the same file again to bring in the rest.',
   });

@@ -13,8 +13,8 @@ import { chargeTerms, FAIR_USE, NOTHING_TO_RESTORE, purchaseTitle, standingOf } 
 import useAccount from '../hooks/useAccount';
 import useAction from '../hooks/useAction';
 import useHeaderAction from '../hooks/useHeaderAction';
-import usePlans from '../hooks/usePlans';
 import usePrompts from '../hooks/usePrompts';
+import useRemote from '../hooks/useRemote';
 import useUser from '../hooks/useUser';
 import { UserError } from '../utils/errors';
 
@@ -29,7 +29,7 @@ export default function PaywallScreen({ navigation, route }) {
   const { toast } = usePrompts();
   const user = useUser();
   const { status } = useStore(subscription.store);
-  const { plans, error, reload } = usePlans();
+  const { data: plans, error, reload } = useRemote(subscription.getPlans);
   const [period, setPeriod] = useState('year');
   const plan = plans?.find((each) => each.period === period) ?? plans?.[0];
   useHeaderAction({ title: 'Close', icon: 'close', iconOnly: true, onPress: navigation.goBack });

@@ -1,6 +1,7 @@
 // The scan's checks with their verdicts, and one tap to put every Buy in the haul.
 import Button from '../components/Button';
 import Card from '../components/Card';
+import BoughtNotice from '../components/check/BoughtNotice';
 import CheckSummary from '../components/check/CheckSummary';
 import CheckRow from '../components/CheckRow';
 import EmptyState from '../components/EmptyState';
@@ -26,7 +27,7 @@ function ScanRow({ check }) {
   return (
     <Card snug>
       <CheckSummary check={check} />
-      {item ? <Notice tone="good" text="In your haul" /> : null}
+      {item ? <BoughtNotice item={item} /> : null}
       {!item && isBuy(check, settings) ? (
         <CheckRow
           label="Buying it"
@@ -58,12 +59,14 @@ export default function ScanResultsScreen({ navigation }) {
     navigation.popTo('Tabs', { screen: 'Haul' });
   });
   const finish = useAction(async () => {
-    const message = `${counted(buys.length, 'Buy has', 'Buys have')} not been added to your haul.`;
-    if (
-      buys.length > 0 &&
-      !(await confirm({ title: 'End this scan?', message, action: 'End without adding' }))
-    )
-      return;
+    const message = [
+      buys.length > 0 && `${counted(buys.length, 'Buy has', 'Buys have')} not been added to your haul.`,
+      failed.length > 0 &&
+        `${counted(failed.length, 'check has', 'checks have')} no verdict, and only the latest 50 are kept.`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (message && !(await confirm({ title: 'End this scan?', message, action: 'End anyway' }))) return;
     await checks.endScan();
     navigation.goBack();
   });

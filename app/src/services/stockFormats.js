@@ -1,10 +1,8 @@
-// Counts, ages and rounded amounts as the inventory shows them.
+// Ages and rounded amounts as the inventory shows them.
 import { differenceInCalendarDays } from 'date-fns';
 import { counted, shortDollars } from './formats';
 
 const THOUSAND_DOLLARS = 100_000;
-
-export const plainNumber = (count) => counted(count, '', '').trim();
 
 /** "today", "yesterday", "45 days ago". Sellers reprice by days listed, so it never rounds to months. */
 export function daysAgo(date) {

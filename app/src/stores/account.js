@@ -1,5 +1,6 @@
 // Everything that belongs to one signed-in account. A late reply can only reach the account that asked.
 import { createStore } from 'zustand/vanilla';
+import { UserError } from '../utils/errors';
 import { createCheckQueue } from './checkQueue';
 import { createChecks } from './checks';
 import { createConnection } from './connection';
@@ -51,12 +52,19 @@ export function openAccount(services, { user, token: firstToken, onUser, onSigne
     }
   }
 
-  const account = { id: user.id, services, photos, records, userStore, call };
+  const keepPhoto = (uri, name) =>
+    photos.keep(uri, name).catch((cause) => {
+      throw new UserError('The photo couldn’t be saved on this phone. Free up some space and try again.', {
+        cause,
+      });
+    });
+
+  const account = { id: user.id, services, photos, keepPhoto, records, userStore, call };
   for (const [name, create] of Object.entries(FEATURES)) account[name] = create(account);
   const stops = Object.keys(FEATURES).map((name) => account[name].start?.());
 
   account.replaceToken = (next) => void (token = next);
-  account.close = () => Promise.allSettled([...stops.map((stop) => stop?.()), records.close()]);
+  account.close = () => Promise.allSettled(stops.map((stop) => stop?.())).then(records.close);
   account.erase = () => Promise.all([storage.erase(), photos.destroy()]);
   return account;
 }

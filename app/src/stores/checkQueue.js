@@ -45,9 +45,13 @@ export function createCheckQueue(account) {
     await account.checks.finish(id, outcome);
   }
 
-  function resume() {
+  function endPause() {
     clearTimeout(pauseTimer);
     pauseTimer = null;
+  }
+
+  function resume() {
+    endPause();
     pump();
   }
 
@@ -105,5 +109,5 @@ export function createCheckQueue(account) {
   /** Sends a photo before its price is typed. The check that is then saved under `id` takes over the reply. */
   const sendAhead = (id, photoUri) => void request(id, photoUri);
 
-  return { store, start, resume, sendAhead, abandon };
+  return { store, start, endPause, resume, sendAhead, abandon };
 }

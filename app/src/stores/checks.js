@@ -1,10 +1,9 @@
 // Making, correcting and removing price checks.
 import { checksToPrune, freeChecksLeft, newCheck } from '../utils/checks';
-import { UserError } from '../utils/errors';
 import { withLateEstimate } from '../utils/items';
 
 export function createChecks(account) {
-  const { records, photos, services, userStore } = account;
+  const { records, services, userStore } = account;
   const isLinked = (check) => Boolean(records.get('items', check.itemId));
   const update = (id, fields) => records.changeEarly((draft) => draft.update('checks', id, fields));
 
@@ -22,11 +21,9 @@ export function createChecks(account) {
 
     async function save({ tagPrice, source }) {
       const photo = `${id}.jpg`;
-      await photos.keep(await photoUri, photo).catch((cause) => {
-        throw new UserError('The photo couldn’t be saved on this phone. Free up some space and try again.', {
-          cause,
-        });
-      });
+      await account.keepPhoto(await photoUri, photo);
+      // Someone is about to watch for this one, so it doesn't sit out a pause left by earlier failures.
+      if (!inScan) account.queue.endPause();
       try {
         return await records.changeEarly((draft) => {
           if (source !== records.settings().source) draft.put('settings', { ...records.settings(), source });
@@ -46,16 +43,14 @@ export function createChecks(account) {
       checksToPrune(records.all('checks'), isLinked).forEach(({ id }) => draft.remove('checks', id));
     });
 
-  // A check bought on the user's own price, with no signal, gets its name and estimate afterwards.
-  const passOnEstimate = (id) =>
-    records.change((draft) => {
-      const check = draft.get('checks', id);
-      draft.update('items', check?.itemId, (item) => withLateEstimate(item, check));
-    });
-
   async function finish(id, outcome) {
-    await update(id, outcome);
-    if (outcome.estimate && records.get('checks', id)?.itemId) await passOnEstimate(id);
+    // A check bought on the user's own price, with no signal, hands its item the name and estimate now.
+    const change = records.get('checks', id)?.itemId ? records.change : records.changeEarly;
+    await change((draft) => {
+      const check = draft.update('checks', id, outcome);
+      if (check?.estimate)
+        draft.update('items', check.itemId, (item) => withLateEstimate(item, check, records.settings()));
+    });
     // If this write fails, the next finished check prunes for both.
     prune().catch(() => {});
   }

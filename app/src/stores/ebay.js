@@ -26,6 +26,13 @@ export function createEbay(account) {
   const listings = createEbayListings(account, call);
   const sales = createEbaySales(account, { store, call, readListing: listings.readListing });
 
+  /** A listing that has sold is never shown before its sale is recorded, or the seller might list it again. */
+  async function readListing(itemId) {
+    const atEbay = await listings.readListing(itemId);
+    if (atEbay.state === 'sold') await sales.syncSales();
+    return atEbay;
+  }
+
   /** Closing eBay's page, or saying no there, is not a failure: nothing changes. */
   async function connect() {
     const { url } = await call('POST', '/connect', { body: {} });
@@ -49,6 +56,7 @@ export function createEbay(account) {
     ...listings,
     ...sales,
     store,
+    readListing,
     connect,
     disconnect,
     loadSetup: (signal) => call('GET', '/setup', { signal }).then(keepSetup),

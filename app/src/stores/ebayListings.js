@@ -3,7 +3,9 @@ import { PARALLEL_UPLOADS } from '@flipwren/common/ebay/listing';
 import { withChoicesPinned, withPublishedPrice } from '../utils/ebayForm';
 import { withEbay, withEndedListing, withLiveListing } from '../utils/ebayRecords';
 import { messageFor, UserError } from '../utils/errors';
-import { postingOn, whyBlocked } from '../utils/readiness';
+import { postingOn } from '../utils/postings';
+import { whyBlocked } from '../utils/readiness';
+import { createKeyedTurns } from '../utils/turns';
 
 // Several photos share one weak signal.
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -11,7 +13,8 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 const NOTHING_PUBLISHED = ['EBAY_REFUSED', 'EBAY_RECONNECT', 'INVALID_INPUT'];
 
 export function createEbayListings({ records, photos, services }, call) {
-  const lastRequests = new Map();
+  // The server takes one change to a listing at a time, so Publish waits for a quote that is under way.
+  const inTurn = createKeyedTurns();
 
   const change = (itemId, changed) =>
     records.change((draft) => {
@@ -22,16 +25,6 @@ export function createEbayListings({ records, photos, services }, call) {
 
   const asLive = (item, listingId, now) =>
     withLiveListing(item, { listingId, postingId: services.newId(), now });
-
-  /** The server takes one change to a listing at a time, so Publish waits for a quote that is under way. */
-  function inTurn(itemId, request) {
-    const turn = Promise.resolve(lastRequests.get(itemId)).then(request);
-    lastRequests.set(
-      itemId,
-      turn.catch(() => {}),
-    );
-    return turn;
-  }
 
   /** Notes that a publish has no known outcome yet, so that the next look at eBay settles it. */
   const setInDoubt = (itemId, inDoubt) =>

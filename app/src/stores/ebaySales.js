@@ -2,11 +2,12 @@
 import { subDays } from 'date-fns';
 import { withEbay, withEbaySale } from '../utils/ebayRecords';
 import { isPublishedByApp, openPostings } from '../utils/postings';
+import { createTurns } from '../utils/turns';
 
 const LOOK_BACK_DAYS = 90;
 
 export function createEbaySales({ records, userStore, connection }, { store, call, readListing }) {
-  let lastSync = Promise.resolve();
+  const inTurn = createTurns();
 
   async function sync({ lookBack }) {
     await records.allLoaded;
@@ -29,11 +30,7 @@ export function createEbaySales({ records, userStore, connection }, { store, cal
     });
   }
 
-  function syncInTurn(options) {
-    const turn = lastSync.then(() => sync(options));
-    lastSync = turn.catch(() => {});
-    return turn;
-  }
+  const syncInTurn = (options) => inTurn(() => sync(options));
 
   // The next return to the app tries again.
   const syncQuietly = (options = {}) => syncInTurn(options).catch(() => {});

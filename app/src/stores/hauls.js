@@ -34,18 +34,11 @@ export function createHauls(account) {
   /** The item stays in the inventory. */
   const takeOut = (itemId) => records.change((draft) => draft.update('items', itemId, { haulId: null }));
 
-  /** It wasn't bought after all: the draft goes, and "Add all Buys" won't bring it back. */
-  const putBack = (itemId) =>
-    records.change((draft) => {
-      draft.update('checks', draft.get('items', itemId)?.checkId, { leftOut: true });
-      draft.remove('items', itemId);
-    });
-
   const startNew = () =>
     records.change((draft) => {
       const open = records.all('hauls').filter((haul) => !haul.archived);
       open.forEach(({ id }) => draft.update('hauls', id, { archived: true }));
     });
 
-  return { addCheck, addScanBuys, setCost, takeOut, putBack, startNew };
+  return { addCheck, addScanBuys, setCost, takeOut, startNew };
 }

@@ -88,6 +88,7 @@ export function createListingSaver({ records, services, connection }) {
       stopped = true;
       stopWaking();
       clearTimeout(retryTimer);
+      return saveAll();
     };
   }
 

@@ -2,23 +2,20 @@
 import { UserError } from '../utils/errors';
 import { withPosting } from '../utils/items';
 import { withPhoto, withPhotoReplaced } from '../utils/listingPhotos';
-import { postingOn, whyBlocked } from '../utils/readiness';
+import { postingOn } from '../utils/postings';
+import { whyBlocked } from '../utils/readiness';
 import { createListingSaver } from './listingSaver';
 import { createListingWriter } from './listingWriter';
 
 export function createListings(account) {
-  const { records, photos, services } = account;
+  const { records, services } = account;
   const saver = createListingSaver(account);
   const writer = createListingWriter(account, saver);
 
   /** Keeps a shrunk picture as a photo of this `kind`, or in the place of the one named `replacing`. */
   async function addPhoto(id, uri, { kind, replacing }) {
     const name = `${services.newId()}.jpg`;
-    await photos.keep(uri, name).catch((cause) => {
-      throw new UserError('The photo couldn’t be saved on this phone. Free up some space and try again.', {
-        cause,
-      });
-    });
+    await account.keepPhoto(uri, name);
     const notSaved = await saver.edit(id, (item) =>
       replacing ? withPhotoReplaced(item, replacing, name) : withPhoto(item, name, kind),
     );
@@ -41,8 +38,8 @@ export function createListings(account) {
   function start() {
     const stopSaver = saver.start();
     return () => {
-      stopSaver();
       writer.stop();
+      return stopSaver();
     };
   }
 

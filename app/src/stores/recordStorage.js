@@ -19,7 +19,7 @@ export function createRecordStorage(storage, accountId) {
   const formatKey = `${root}format`;
   const keyOf = (type, id) => `${root}${type}/${id}`;
   const rowOf = ({ type, id, record }) => [keyOf(type, id), JSON.stringify(record)];
-  const formatRow = [formatKey, String(DATA_FORMAT)];
+  let unsavedFormat = [[formatKey, String(DATA_FORMAT)]];
   const ownKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(root));
   // Leftover deletion marks are harmless, and are cleared again on the next read.
   const clearMarks = (keys) => keys.length > 0 && storage.multiRemove(keys).catch(() => {});
@@ -48,7 +48,8 @@ export function createRecordStorage(storage, accountId) {
           [key, DELETED],
         ]);
     }
-    if (moves.length > 0) await storage.multiSet(moves.flat());
+    // With no room to move them they stay where they are, and are reported again at the next launch.
+    if (moves.length > 0) await storage.multiSet(moves.flat()).catch(() => {});
     await clearMarks(rows.filter(([, json]) => json === DELETED).map(([key]) => key));
     return { entries, unreadable: moves.length };
   }
@@ -59,7 +60,8 @@ export function createRecordStorage(storage, accountId) {
     if (rows.some(([, json]) => json.length > MAX_ROW_CHARACTERS)) {
       throw new UserError('That is too much text to save. Shorten it and try again.', { code: 'NOT_SAVED' });
     }
-    await storage.multiSet([...rows, formatRow]).catch((cause) => Promise.reject(notSaved(cause)));
+    await storage.multiSet([...rows, ...unsavedFormat]).catch((cause) => Promise.reject(notSaved(cause)));
+    unsavedFormat = [];
     await clearMarks(rows.filter(([, json]) => json === DELETED).map(([key]) => key));
   }
 

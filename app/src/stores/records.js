@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { UserError } from '../utils/errors';
 import { stateOf } from '../utils/items';
 import { DEFAULT_SETTINGS } from '../utils/recordFormat';
+import { createTurns } from '../utils/turns';
 import { createRecordTables } from './recordTables';
 
 const ITEMS_PER_READ = 250;
@@ -21,7 +22,7 @@ export function createRecords(storage, photos) {
   }));
   const announce = (patch) => store.setState({ changed: [], ...patch });
   const settings = () => tables.get('settings', DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
-  let lastChange = Promise.resolve();
+  const inTurn = createTurns();
   let closed = false;
 
   async function load(type, keys) {
@@ -62,6 +63,17 @@ export function createRecords(storage, photos) {
       .then((unused) => unused.length > 0 && photos.remove([...new Set(unused)]))
       .catch(() => {});
 
+  // On iOS a multiSet that fails may still keep some of its keys, so what was there before is written back.
+  async function writeOrUndo(entries) {
+    try {
+      await storage.write(entries);
+    } catch (error) {
+      const before = entries.map(({ type, id }) => ({ type, id, record: tables.get(type, id) ?? null }));
+      await storage.write(before).catch(() => {});
+      throw error;
+    }
+  }
+
   async function transact(describe) {
     if (closed) throw new UserError('You are signed out. Sign in and try again.', { code: 'CANCELLED' });
     const now = new Date().toISOString();
@@ -87,19 +99,14 @@ export function createRecords(storage, photos) {
     const result = describe(draft);
     if (pending.size > 0) {
       const entries = [...pending.values()];
-      await storage.write(entries);
+      await writeOrUndo(entries);
       dropUnusedPhotos(tables.apply(entries));
       announce({ changed: entries });
     }
     return result;
   }
 
-  const changeAfter = (loading) => async (describe) => {
-    await loading;
-    const change = lastChange.then(() => transact(describe));
-    lastChange = change.catch(() => {});
-    return change;
-  };
+  const changeAfter = (loading) => (describe) => loading.then(() => inTurn(() => transact(describe)));
 
   return {
     store,
@@ -113,9 +120,6 @@ export function createRecords(storage, photos) {
     /** The same for a change to checks or settings alone, which needn't wait for the stock. */
     changeEarly: changeAfter(checksLoaded),
     /** Lets the changes already asked for finish, and takes no more. */
-    close() {
-      lastChange = lastChange.then(() => (closed = true));
-      return lastChange;
-    },
+    close: () => inTurn(() => (closed = true)),
   };
 }

@@ -41,10 +41,18 @@ export function createSales(account) {
     if (item?.postings.some(isUnconfirmed)) account.ebay.readListing(itemId).catch(() => {});
   }
 
+  /** Whether eBay has an order for the item beyond the `known` ones. */
+  async function bringsNews(itemId, known) {
+    if (!known) return true;
+    await account.ebay.syncSales();
+    return records.get('items', itemId)?.ebay.orders !== known;
+  }
+
   /** A listing that the app published is let go only once eBay has ended it, or the seller says it has. */
   async function endPublishedListing(itemId, { alreadyEnded } = {}) {
     if (alreadyEnded) return;
     await records.allLoaded;
+    const known = records.get('items', itemId)?.ebay?.orders;
     // A publish whose reply was lost may be live without a posting to show for it.
     const isInDoubt = () => records.settings().ebayInDoubt?.includes(itemId);
     try {
@@ -53,6 +61,8 @@ export function createSales(account) {
       if (isInDoubt() || (item && openPostings(item).some(isPublishedByApp)))
         await account.ebay.endListing(itemId);
     } catch (cause) {
+      // A listing whose sale the seller already knows of is down, and has nothing left to end.
+      if (cause.field === 'sold' && !(await bringsNews(itemId, known))) return;
       if (['SIGNED_OUT', 'NOT_SAVED'].includes(cause.code) || cause.field === 'sold') throw cause;
       throw new UserError(messageFor(cause), { code: 'STILL_ON_EBAY', cause });
     }
@@ -74,7 +84,11 @@ export function createSales(account) {
 
   async function deleteItem(itemId, options) {
     await endPublishedListing(itemId, options);
-    await account.hauls.putBack(itemId);
+    await records.change((draft) => {
+      // So that "Add all Buys" won't bring it back.
+      draft.update('checks', draft.get('items', itemId)?.checkId, { leftOut: true });
+      draft.remove('items', itemId);
+    });
   }
 
   return {

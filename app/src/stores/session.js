@@ -9,6 +9,8 @@ const USER_KEY = 'flipwren/user';
 export function createSession(services) {
   const { api, storage, token: keychain } = services;
   const store = createStore(() => ({ restored: false, account: null, expiredEmail: null }));
+  // Accounts whose deletion was sent but not answered. If such a sign-in then ends, the server did delete it.
+  const deleting = new WeakSet();
   const rememberUser = (user) => storage.multiSet([[USER_KEY, JSON.stringify(user)]]);
 
   function open(user, token) {
@@ -17,9 +19,13 @@ export function createSession(services) {
     const account = openAccount(services, {
       user,
       token,
-      // The stored copy only serves the next offline launch, so failing to refresh it loses nothing.
-      onUser: (latest) => isCurrent() && rememberUser(latest).catch(() => {}),
-      onSignedOut: () => isCurrent() && leave({ expiredEmail: user.email }),
+      onUser(latest) {
+        deleting.delete(account);
+        // The stored copy only serves the next offline launch, so failing to refresh it loses nothing.
+        if (isCurrent()) rememberUser(latest).catch(() => {});
+      },
+      onSignedOut: () =>
+        isCurrent() && (deleting.has(account) ? forget(account) : leave({ expiredEmail: user.email })),
     });
     store.setState({ restored: true, account, expiredEmail: null });
   }
@@ -27,7 +33,12 @@ export function createSession(services) {
   async function leave({ expiredEmail = null } = {}) {
     const { account } = store.getState();
     store.setState({ account: null, expiredEmail });
-    await Promise.allSettled([account?.close(), keychain.clear(), storage.multiRemove([USER_KEY])]);
+    await Promise.allSettled([
+      account?.close(),
+      account?.sales.cancelReminders(),
+      keychain.clear(),
+      storage.multiRemove([USER_KEY]),
+    ]);
   }
 
   /** Reopens the last sign-in without the network. */
@@ -75,14 +86,19 @@ export function createSession(services) {
     return leave();
   }
 
+  const forget = (account) => leave().then(account.erase);
+
   /** Nothing on the phone is touched until the server has agreed. */
   async function deleteAccount() {
     const { account } = store.getState();
-    await account.call('DELETE', '/account').catch((error) => {
+    try {
+      await account.call('GET', '/account');
+      deleting.add(account);
+      await account.call('DELETE', '/account');
+    } catch (error) {
       throw new UserError(`${messageFor(error)} Nothing on this phone was deleted.`, { code: error.code });
-    });
-    await leave();
-    await account.erase();
+    }
+    await forget(account);
   }
 
   const requestCode = (email) => api.send('POST', '/auth/code', { body: { email: cleanEmail(email) } });

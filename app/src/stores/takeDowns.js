@@ -2,9 +2,10 @@
 import { createStore } from 'zustand/vanilla';
 import { awaitsTakeDown } from '../utils/postings';
 import { reminderChanges, remindersFor } from '../utils/takeDownReminders';
+import { createKeyedTurns } from '../utils/turns';
 
 // A phone has one set of reminders, so an account that is leaving finishes with them before the next begins.
-const lastTurns = new WeakMap();
+const inPhonesTurn = createKeyedTurns(new WeakMap());
 
 export function createTakeDowns({ records, connection, services: { reminders, systemSettings } }) {
   const store = createStore(() => ({ waiting: [], remindersOff: false }));
@@ -13,13 +14,7 @@ export function createTakeDowns({ records, connection, services: { reminders, sy
   let hasAsked = false;
 
   // After a failure the banner still shows, and the next change or return to the app tries again.
-  function inTurn(work) {
-    const turn = Promise.resolve(lastTurns.get(reminders))
-      .then(work)
-      .catch(() => {});
-    lastTurns.set(reminders, turn);
-    return turn;
-  }
+  const inTurn = (work) => inPhonesTurn(reminders, work).catch(() => {});
 
   async function mayRemind() {
     // Android's prompt takes the app out of the foreground, so asking on every return would never end.
@@ -63,15 +58,16 @@ export function createTakeDowns({ records, connection, services: { reminders, sy
   function start() {
     const stops = [records.store.subscribe(follow), connection.onWake(remind)];
     return () => {
-      if (stopped) return null;
       stopped = true;
       stops.forEach((stop) => stop());
-      return inTurn(() => makePending([]));
     };
   }
 
   /** Asks again where the phone allows that, and otherwise opens its settings. */
   const turnOnReminders = async () => ((await reminders.allow()) ? remind() : systemSettings.open());
 
-  return { store, start, turnOnReminders };
+  /** For signing out. Closing the app leaves the reminders running. */
+  const cancelReminders = () => inTurn(() => makePending([]));
+
+  return { store, start, turnOnReminders, cancelReminders };
 }

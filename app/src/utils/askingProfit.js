@@ -2,8 +2,8 @@
 import { refusalOf } from './profit.js';
 import { estimatedFee } from './sales.js';
 
-export const profitAt = (item, market, price, settings) =>
-  price - estimatedFee(item, market, price, settings) - item.cost;
+export const profitAt = (item, market, price, settings, listingFee = 0) =>
+  price - listingFee - estimatedFee(item, market, price, settings) - item.cost;
 
 /** Why a marketplace doesn't take the item. Only a price check says what kind of thing it is. */
 export const refusalFor = (item, market) => item.estimate && refusalOf(market, item.estimate);

@@ -1,7 +1,7 @@
 // Brings an item's record into step with its listing and its orders on eBay.
 // `item.ebay.orders` notes every order already seen, so that a sale the seller undid is never made again.
 import { withPosting } from './items.js';
-import { postingOn } from './readiness.js';
+import { postingOn } from './postings.js';
 import { estimatedFee, withSale } from './sales.js';
 
 export const withEbay = (item, notes) => ({ ...item, ebay: { ...item.ebay, ...notes } });

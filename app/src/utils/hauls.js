@@ -1,5 +1,6 @@
 // Which haul is current, and what a haul adds up to.
 import { newestFirst } from './checks.js';
+import { totalCost } from './items.js';
 import { bestLikely } from './outlook.js';
 
 /** The newest haul that isn't archived. A restored backup can bring a second one, which counts as past. */
@@ -14,7 +15,7 @@ export const expectedProfit = (item, settings) => bestLikely(item, item.cost, se
 export function haulTotals(items, settings) {
   return {
     count: items.length,
-    cost: items.reduce((sum, item) => sum + item.cost, 0),
+    cost: totalCost(items),
     profit: items.reduce((sum, item) => sum + (expectedProfit(item, settings) ?? 0), 0),
   };
 }

@@ -2,6 +2,18 @@
 import { nameOf } from './checks.js';
 import { bestLikely, figuresAt } from './outlook.js';
 
+export const STATE_NAMES = { draft: 'Draft', live: 'Live', sold: 'Sold' };
+
+export const NO_SALE = {
+  soldAt: null,
+  soldPrice: null,
+  soldMarket: null,
+  soldFee: null,
+  soldFeeIsEstimate: false,
+  soldShipping: 0,
+  soldOtherCosts: 0,
+};
+
 // No I, L, O or U: the code gets written on a bag by hand.
 const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 6;
@@ -44,16 +56,12 @@ export function newItem({ id, createdAt, ...fields }) {
     styleTags: [],
     needsConfirm: [],
     photos: [],
+    // The photo that came from someone else's listing, if one did.
+    borrowedPhoto: null,
     flaws: [],
     postings: [],
 
-    soldAt: null,
-    soldPrice: null,
-    soldMarket: null,
-    soldFee: null,
-    soldFeeIsEstimate: false,
-    soldShipping: 0,
-    soldOtherCosts: 0,
+    ...NO_SALE,
 
     // What the listing writer, eBay publishing and the CSV import each remember about this item.
     writer: null,
@@ -72,6 +80,8 @@ export function withPosting(item, { id, market, externalId = null, postedAt }) {
   };
 }
 
+export const totalCost = (items) => items.reduce((sum, item) => sum + item.cost, 0);
+
 export const titleOf = (item) => item.title.trim() || 'Untitled item';
 
 /** The name of the photo that stands for the item, if it has any. */
@@ -84,18 +94,25 @@ const titleFrom = (check, needsConfirm) => ({
   needsConfirm: !check.ownName && check.estimate ? [...new Set([...needsConfirm, 'title'])] : needsConfirm,
 });
 
-export const withLateEstimate = (item, check) => ({
-  ...item,
-  estimate: check.estimate,
-  ...(item.title === '' && titleFrom(check, item.needsConfirm)),
-});
-
-/** A bought check as an item, priced for its best marketplace. */
-export function itemFromCheck(check, settings, { id, haulId, createdAt }) {
+/** The fast and top prices on the check's best marketplace. */
+function priceRangeOf(check, settings) {
   const best = bestLikely(check, check.tagPrice, settings);
   const priceAt = (speed) =>
     figuresAt(speed, check, check.tagPrice, settings).rows.find((row) => row.market === best?.market)?.price;
-  return newItem({
+  return { priceMin: priceAt('fast') ?? null, priceMax: priceAt('top') ?? null };
+}
+
+/** Takes in an estimate that came after the check was bought. Until then the item's price range is a single price. */
+export const withLateEstimate = (item, check, settings) => ({
+  ...item,
+  estimate: check.estimate,
+  ...(item.title === '' && titleFrom(check, item.needsConfirm)),
+  ...(item.priceMin === item.priceMax && priceRangeOf(check, settings)),
+});
+
+/** A bought check as an item, priced for its best marketplace. */
+export const itemFromCheck = (check, settings, { id, haulId, createdAt }) =>
+  newItem({
     id,
     createdAt,
     haulId,
@@ -104,9 +121,8 @@ export function itemFromCheck(check, settings, { id, haulId, createdAt }) {
     estimate: check.estimate,
     ownPrice: check.ownPrice,
     ...titleFrom(check, []),
-    priceMin: priceAt('fast') ?? null,
-    priceMax: priceAt('top') ?? null,
-    askingPrice: best?.price ?? null,
+    ...priceRangeOf(check, settings),
+    askingPrice: bestLikely(check, check.tagPrice, settings)?.price ?? null,
     photos: [{ name: check.photo, kind: 'front' }],
+    borrowedPhoto: check.source === 'online' ? check.photo : null,
   });
-}

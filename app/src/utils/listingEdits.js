@@ -54,11 +54,25 @@ export function withTitleFollowing(item) {
   return withWriter({ ...item, title }, { filled: { ...filled, title } });
 }
 
+const spaced = (text) => ` ${oneLine(text.toLowerCase().replace(/[.,;:()!?]/g, ' '))} `;
+
+/** A written brand or size that the seller changes may still stand in the description. */
+function withStaleMention(item, field, old) {
+  const { filled, reasons } = writerOf(item);
+  if (!old || old !== filled[field] || !spaced(item.description).includes(spaced(old))) return item;
+  return withWriter(
+    { ...item, needsConfirm: [...new Set([...item.needsConfirm, 'description'])] },
+    { reasons: { ...reasons, description: `It still gives the ${field} as ${old}.` } },
+  );
+}
+
 /** Editing a field confirms it. */
 export function withField(item, name, value) {
   if (isSame(item[name], value)) return item;
   const edited = withConfirmed({ ...item, [name]: value }, name === 'askingPrice' ? 'price' : name);
-  return name === 'brand' || name === 'size' ? withTitleFollowing(edited) : edited;
+  return name === 'brand' || name === 'size'
+    ? withTitleFollowing(withStaleMention(edited, name, item[name]))
+    : edited;
 }
 
 /** The flaw photos that no flaw describes. */

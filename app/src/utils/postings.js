@@ -6,6 +6,9 @@ import { inWords } from './wording.js';
 export const openPostings = (item) =>
   item.postings.filter((posting) => !posting.removed && posting.market !== item.soldMarket);
 
+/** The item's posting that is still up on a marketplace, if it has one. */
+export const postingOn = (item, market) => openPostings(item).find((posting) => posting.market === market);
+
 export const awaitsTakeDown = (item) => Boolean(item.soldAt) && openPostings(item).length > 0;
 
 /** A sold item's checklist, ticked rows included. */

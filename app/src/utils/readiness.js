@@ -1,6 +1,5 @@
 // Whether a listing can be posted, and what it still needs.
 import { undescribedPhotos, writerOf } from './listingEdits.js';
-import { openPostings } from './postings.js';
 import { inWords } from './wording.js';
 
 /** What the editor calls each field that can need confirming, in the editor's order. */
@@ -41,12 +40,10 @@ export function whyBlocked(item) {
 export const whatItLacks = (item) =>
   absent({
     'a photo': item.photos.length > 0,
+    'only your own photos': item.photos.every(({ name }) => name !== item.borrowedPhoto),
     'a title': item.title.trim(),
     'a condition': item.condition,
     'an asking price': item.askingPrice != null,
     'a description': item.description.trim(),
     'each flaw named': undescribedPhotos(item).length === 0 || writerOf(item).answered.includes('flaws'),
   });
-
-/** The item's posting that is still up on a marketplace, if it has one. */
-export const postingOn = (item, market) => openPostings(item).find((posting) => posting.market === market);

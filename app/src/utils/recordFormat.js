@@ -1,5 +1,6 @@
 // The format of stored records: its number, its migrations, and what makes a record readable.
 import { MARKET_IDS } from '@flipwren/common/markets';
+import { isObject, listOf, mapOf, maybe, oneOf, shape, text, unlessAbsent } from './shapes.js';
 
 /** MIGRATIONS[n - 1] takes `(type, record)` in format n and gives the record in format n + 1. */
 const MIGRATIONS = [];
@@ -19,21 +20,10 @@ export const DEFAULT_SETTINGS = {
   lastBackupAt: null,
 };
 
-const text = (value) => typeof value === 'string';
 const whole = Number.isSafeInteger;
 const date = (value) => text(value) && !Number.isNaN(Date.parse(value));
 const plainName = (value) => text(value) && /^\w[\w.-]*$/.test(value);
-const market = (value) => MARKET_IDS.includes(value);
-const maybe = (fits) => (value) => value == null || fits(value);
-const unlessAbsent = (fits) => (value) => value === undefined || fits(value);
-const listOf = (fits) => (value) => Array.isArray(value) && value.every(fits);
-const isObject = (value) => typeof value === 'object' && value !== null;
-const mapOf = (fits) => (value) => isObject(value) && Object.values(value).every(fits);
-
-function shape(fields) {
-  const rules = Object.entries(fields);
-  return (value) => isObject(value) && rules.every(([field, fits]) => fits(value[field]));
-}
+const market = oneOf(MARKET_IDS);
 
 const PRICED = {
   id: plainName,

@@ -1,16 +1,7 @@
 // Recording and undoing a sale, and what it made. A sale keeps its own fee, so a new rate leaves it alone.
+import { NO_SALE } from './items.js';
 import { isPublishedByApp, openPostings } from './postings.js';
 import { feeFor } from './profit.js';
-
-const NO_SALE = {
-  soldAt: null,
-  soldPrice: null,
-  soldMarket: null,
-  soldFee: null,
-  soldFeeIsEstimate: false,
-  soldShipping: 0,
-  soldOtherCosts: 0,
-};
 
 export const estimatedFee = (item, market, price, settings) =>
   feeFor(market, price, { kind: item.estimate?.kind, ownFee: settings.ownFees[market] });

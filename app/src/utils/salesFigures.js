@@ -31,8 +31,6 @@ export function profitByMonth(sold, lastMonth) {
   return { months, total, hasEarlier };
 }
 
-export const totalCost = (items) => items.reduce((sum, item) => sum + item.cost, 0);
-
 function median(values) {
   const sorted = Float64Array.from(values).sort();
   const middle = (sorted.length - 1) / 2;

@@ -6,9 +6,10 @@ import { QUESTIONS } from './csv/questions.js';
 import { itemsOfRow } from './csv/rowItems.js';
 import { isFilled, shapeChecker } from './csv/rowShape.js';
 import { MAX_ROWS, sheetSteps, TOO_MANY } from './csv/sheet.js';
-import { cleanText, oneLine, shortened } from './csv/words.js';
+import { cleanText, shortened } from './csv/words.js';
 import { UserError } from './errors.js';
 import { resultOf, stretch } from './steps.js';
+import { oneLine } from './wording.js';
 
 const LONGEST_LABEL = 60;
 

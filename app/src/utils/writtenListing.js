@@ -2,7 +2,6 @@
 import { FREE_LISTINGS } from '@flipwren/common/limits';
 import {
   givenTitle,
-  isAnsweredNone,
   isSame,
   undescribedPhotos,
   withTitleFollowing,
@@ -38,10 +37,11 @@ export const hasUnreadPhotos = (item) =>
 
 export const hasListingsLeft = (user) => user.isPro || user.freeListingsUsed < FREE_LISTINGS;
 
-/** Typed, imported and edited values are the seller's own. So is "No brand". */
+/** Typed, imported, edited and confirmed values are the seller's own. So is "No brand". */
 function isSellersOwn(item, field) {
   const given = field === 'title' ? givenTitle(item) : writerOf(item).filled[field];
-  return isAnsweredNone(item, field) || (item[field] !== '' && !isSame(item[field], given ?? BLANKS[field]));
+  if (item[field] === '') return false;
+  return writerOf(item).answered.includes(field) || !isSame(item[field], given ?? BLANKS[field]);
 }
 
 /** Flags a field if the writer doubts it. The seller isn't asked twice about a value that has stayed the same. */

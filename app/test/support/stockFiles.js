@@ -46,7 +46,9 @@ export function pickedFile(content) {
 }
 
 async function shared(phone, making) {
-  await (await making).share();
+  const file = await making;
+  await file.share();
+  await file.markKept?.();
   return phone.services.files.shared.at(-1);
 }
 

@@ -1,6 +1,7 @@
 // What listing and selling at this price would cost, and what that leaves.
 import useSettings from '../../hooks/useSettings';
 import { dollars } from '../../services/formats';
+import { profitAt } from '../../utils/askingProfit';
 import { estimatedFee } from '../../utils/sales';
 import Card from '../Card';
 import Column from '../Column';
@@ -44,7 +45,7 @@ export default function FeeCard({ item, review }) {
         <Txt bold>{dollars(-item.cost)}</Txt>
       </Line>
       <Line text="Profit">
-        <Profit variant="heading" cents={price - (review.listingFee ?? 0) - sellingFee - item.cost} />
+        <Profit variant="heading" cents={profitAt(item, 'ebay', price, settings, review.listingFee ?? 0)} />
       </Line>
       <Txt variant="caption" tone="muted">
         An estimate, before shipping and sales tax.

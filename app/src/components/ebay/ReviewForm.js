@@ -6,7 +6,7 @@ import { TITLE_LIMIT } from '@flipwren/common/ebay/listing';
 import { Spacing } from '../../constants/theme';
 import useEbayReview from '../../hooks/useEbayReview';
 import { typedValues } from '../../utils/ebayForm';
-import { postingOn } from '../../utils/readiness';
+import { postingOn } from '../../utils/postings';
 import Column from '../Column';
 import Field from '../Field';
 import TitledCard from '../item/TitledCard';

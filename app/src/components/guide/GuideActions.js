@@ -6,7 +6,7 @@ import { Size } from '../../constants/theme';
 import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import { timeAgo } from '../../services/formats';
-import { postingOn } from '../../utils/readiness';
+import { postingOn } from '../../utils/postings';
 import Button from '../Button';
 import Notice from '../Notice';
 import Row from '../Row';

@@ -4,12 +4,13 @@ import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import usePrompts from '../../hooks/usePrompts';
 import useSettings from '../../hooks/useSettings';
+import { dayName, dollars, numeral } from '../../services/formats';
 import { haulTotals } from '../../utils/hauls';
 import { titleOf } from '../../utils/items';
 import Screen from '../Screen';
+import TotalsCard from '../TotalsCard';
 import CostSheet from './CostSheet';
 import HaulRow from './HaulRow';
-import HaulTotals from './HaulTotals';
 
 export default function HaulList({ haul, items, empty, below }) {
   const { hauls, sales } = useAccount();
@@ -37,7 +38,19 @@ export default function HaulList({ haul, items, empty, below }) {
   return (
     <>
       <Screen list={{ data: items, renderItem, ListFooterComponent: below }}>
-        {items.length > 0 ? <HaulTotals haul={haul} totals={totals} /> : empty}
+        {items.length > 0 ? (
+          <TotalsCard
+            label="Haul totals"
+            main={['Expected profit', dollars(totals.profit)]}
+            figures={[
+              ['Paid', dollars(totals.cost)],
+              ['Items', numeral(totals.count)],
+              ['Started', dayName(haul.createdAt)],
+            ]}
+          />
+        ) : (
+          empty
+        )}
       </Screen>
       {editing ? <CostSheet item={editing} onRemove={remove.run} onClose={() => setEditing(null)} /> : null}
     </>

@@ -2,7 +2,7 @@
 import { MARKETS } from '@flipwren/common/markets';
 import useSettings from '../../hooks/useSettings';
 import { refusalFor } from '../../utils/askingProfit';
-import { postingOn } from '../../utils/readiness';
+import { postingOn } from '../../utils/postings';
 import Menu from '../Menu';
 import MenuRow from '../MenuRow';
 import Sheet from '../Sheet';

@@ -2,7 +2,8 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { counted, dollars } from '../../services/formats';
-import { estimateRecord, SALES_TO_COMPARE, totalCost } from '../../utils/salesFigures';
+import { totalCost } from '../../utils/items';
+import { estimateRecord, SALES_TO_COMPARE } from '../../utils/salesFigures';
 import Card from '../Card';
 import Column from '../Column';
 import Row from '../Row';

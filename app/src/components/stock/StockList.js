@@ -8,7 +8,7 @@ import useAccount from '../../hooks/useAccount';
 import useAction from '../../hooks/useAction';
 import useOnline from '../../hooks/useOnline';
 import usePrompts from '../../hooks/usePrompts';
-import { plainNumber } from '../../services/stockFormats';
+import { numeral } from '../../services/formats';
 import { USUAL_ORDER } from '../../utils/stockOrder';
 import Column from '../Column';
 import EbayNews from '../ebay/EbayNews';
@@ -47,7 +47,7 @@ export default function StockList({ items, view }) {
 
   const segments = Object.entries(STATES).map(([id, { name }]) => [
     id,
-    `${name} ${plainNumber(found[id].length)}`,
+    `${name} ${numeral(found[id].length)}`,
   ]);
   const showsFigures = state === 'sold' && !view.narrowed;
   const heading = [

@@ -7,6 +7,7 @@ import useAction from '../../hooks/useAction';
 import useRecord from '../../hooks/useRecord';
 import { soldSearches } from '../../utils/checks';
 import Button from '../Button';
+import BoughtNotice from '../check/BoughtNotice';
 import Menu from '../Menu';
 import MenuRow from '../MenuRow';
 import Notice from '../Notice';
@@ -30,9 +31,7 @@ export default function VerdictActions({ check, judgement }) {
     );
   return (
     <>
-      {item ? (
-        <Notice tone="good" text="In your haul" action={{ title: 'View haul', onPress: goTo('Haul') }} />
-      ) : null}
+      {item ? <BoughtNotice item={item} linked /> : null}
       <Row wrap>
         {searches.length > 0 ? (
           <Button grow variant="outline" title="Sold listings" onPress={() => setSearching(true)} />

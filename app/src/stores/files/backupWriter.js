@@ -67,7 +67,7 @@ export function createBackupWriter({ id: accountId, records, photos, services })
     };
   }
 
-  /** Gives the archive's figures and `share`. It counts as the last backup only once it has been shared. */
+  /** Gives the archive's figures, `share`, and `markKept`, which makes it count as the last backup. */
   return async function write(pace) {
     const createdAt = new Date().toISOString();
     const withDate = () => ({ ...records.settings(), lastBackupAt: createdAt });
@@ -81,11 +81,9 @@ export function createBackupWriter({ id: accountId, records, photos, services })
       fill(createZipWriter(append), pace, lists, createdAt),
     );
 
-    async function share() {
-      await made.share();
-      // The date is no choice of the seller's, so it doesn't make these settings newer than another phone's.
-      await records.change((draft) => draft.put('settings', withDate(), records.settings().updatedAt));
-    }
-    return { ...made, share };
+    // The date is no choice of the seller's, so it doesn't make these settings newer than another phone's.
+    const markKept = () =>
+      records.change((draft) => draft.put('settings', withDate(), records.settings().updatedAt));
+    return { ...made, markKept };
   };
 }

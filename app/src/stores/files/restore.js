@@ -88,11 +88,19 @@ export function createRestore({ id: accountId, records, photos, services, ebay }
       await pace.reach(1);
       await records.change((draft) => {
         mergeSettings(draft, backup, takeSettings);
+        // A check pruned since the backup may have been bought since, and must not be added a second time.
+        const bought = new Map(
+          records.all('items').map(({ id, checkId }) => [checkId, { itemId: id, inScan: false }]),
+        );
         // Asked again, since a sale may have come in from eBay while the photos were being copied.
         for (const [type, taken] of Object.entries(takenFrom(planned))) {
           for (const record of taken) {
             const safe = backup.outlook.isOtherAccount ? forOtherAccount(type, record) : record;
-            draft.put(type, withPhotosRenamed(safe, newNames), record.updatedAt);
+            draft.put(
+              type,
+              { ...withPhotosRenamed(safe, newNames), ...bought.get(record.id) },
+              record.updatedAt,
+            );
           }
         }
       });

@@ -1,11 +1,12 @@
 // Reads one row's cells as text, amounts, dates and marketplaces. A cell that can't be read refuses the row.
 import { MAX_PRICE } from '@flipwren/common/limits';
 import { UserError } from '../errors.js';
+import { oneLine } from '../wording.js';
 import { OTHER_CURRENCY } from './amounts.js';
 import { FIELDS } from './fields.js';
 import { answerTo } from './questions.js';
 import { unguarded } from './textGuard.js';
-import { cleanText, marketsOf, oneLine, quoted, saysNothing, tickOf } from './words.js';
+import { cleanText, marketsOf, quoted, saysNothing, tickOf } from './words.js';
 
 const LONGEST = { lines: 20_000, other: 1000 };
 // Marketplaces' reports write what they took off a sale as negative amounts.

@@ -1,9 +1,10 @@
 // Decides which field each column holds, from its name, its cells and the user's own choices.
+import { oneLine } from '../wording.js';
 import { amountReadings, OTHER_CURRENCY } from './amounts.js';
 import { dateReadings } from './dates.js';
 import { FIELDS } from './fields.js';
 import { meaningOf } from './header.js';
-import { cleanText, marketsOf, oneLine, quoted, saysNothing, shortened, statusOf, tickOf } from './words.js';
+import { cleanText, marketsOf, quoted, saysNothing, shortened, statusOf, tickOf } from './words.js';
 
 const CELLS_SAMPLED = 25;
 const LONGEST_SAMPLE = 80;

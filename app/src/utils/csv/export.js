@@ -3,8 +3,10 @@ import { CONDITION_NAMES } from '@flipwren/common/goods';
 import { marketById } from '@flipwren/common/markets';
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
+import { STATE_NAMES } from '../items.js';
 import { textFromCents } from '../money.js';
 import { soldProfit } from '../sales.js';
+import { detailsCell } from './details.js';
 import { FIELDS } from './fields.js';
 import { guarded } from './textGuard.js';
 import { cleanText } from './words.js';
@@ -12,7 +14,6 @@ import { cleanText } from './words.js';
 // Without this mark Excel reads the file in the system's own encoding, and garbles accents.
 const UTF8_MARK = '\ufeff';
 const LINE_END = '\r\n';
-const STATE_NAMES = { draft: 'Draft', live: 'Live', sold: 'Sold' };
 
 const dayOf = (date) => (date ? formatISO(date, { representation: 'date' }) : '');
 const listingsOf = (item) =>
@@ -58,6 +59,7 @@ const COLUMNS = [
   text('category'),
   column('condition', (item) => CONDITION_NAMES[item.condition] ?? ''),
   ...['measurements', 'description', 'id', 'updatedAt'].map(text),
+  column('details', detailsCell),
 ];
 
 export const CSV_HEAD = UTF8_MARK + Papa.unparse([COLUMNS.map(({ name }) => name)]) + LINE_END;

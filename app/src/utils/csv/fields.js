@@ -104,6 +104,7 @@ export const FIELDS = {
   soldFeeIsEstimate: field('Fee is an estimate', 'tick'),
   id: field('Flipwren ID', 'text'),
   updatedAt: field('Flipwren saved at', 'date'),
+  details: field('Flipwren details', 'lines'),
 };
 
 /** Headers that mean different things in different sheets. The cells below decide, else the first field. */

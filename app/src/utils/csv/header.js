@@ -1,8 +1,9 @@
 // Finds the header row and the separator: the pair under which the most column names are ones we know.
+import { oneLine } from '../wording.js';
 import { OTHER_CURRENCY } from './amounts.js';
 import { FIELDS, LOOSE_HEADERS, marketField } from './fields.js';
 import { rowBatches } from './table.js';
-import { cleanText, keyOf, marketOf, oneLine } from './words.js';
+import { cleanText, keyOf, marketOf } from './words.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_SEARCHED = 40;

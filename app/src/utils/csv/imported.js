@@ -27,11 +27,12 @@ export function importedItem({ stockCode, postings, ...fields }, { keepsId, newI
     updatedAt: keepsId && fields.updatedAt ? justBefore(fields.updatedAt, now) : now,
     purchasedAt: past(fields.purchasedAt),
     soldAt: past(fields.soldAt),
-    postings: postings.map(({ market, postedAt, removed }) => ({
+    postings: postings.map(({ market, externalId, postedAt, removed }) => ({
       id: newId(),
       itemId: id,
       market,
-      externalId: null,
+      // eBay knows a listing by its item's id, so a copy under a new id has none.
+      externalId: (keepsId && externalId) || null,
       postedAt: past(postedAt ?? fields.soldAt ?? now),
       removed,
     })),

@@ -1,6 +1,7 @@
 // Turns one row into its items: one, or as many as its quantity says.
-import { stateOf } from '../items.js';
+import { NO_SALE, stateOf } from '../items.js';
 import { refuse } from './cells.js';
+import { readDetails } from './details.js';
 import { importKeyOf } from './duplicates.js';
 import { COST_OF, OUR_ID } from './fields.js';
 import { livePlaces, readListings, readSale, readStatus } from './selling.js';
@@ -37,6 +38,15 @@ function costsOf(row, cost, quantity) {
   return costs.map((_, index) => Math.floor(cost / quantity) + (index < cost % quantity ? 1 : 0));
 }
 
+function addDetails(row, item) {
+  const cell = row.text('details');
+  const { fields, ebayListing } =
+    readDetails(cell) ?? row.refuseCell('details', cell, 'is damaged. Clear that cell.');
+  Object.assign(item, fields);
+  const onEbay = item.postings.find(({ market }) => market === 'ebay');
+  if (onEbay && ebayListing) onEbay.externalId = ebayListing;
+}
+
 export function itemsOfRow(row) {
   const id = OUR_ID.test(row.text('id')) ? row.text('id') : null;
   const title = row.text('title');
@@ -62,13 +72,7 @@ export function itemsOfRow(row) {
     measurements: row.text('measurements'),
     description: row.text('description'),
     postings: [],
-    soldAt: null,
-    soldPrice: null,
-    soldMarket: null,
-    soldFee: null,
-    soldFeeIsEstimate: false,
-    soldShipping: 0,
-    soldOtherCosts: 0,
+    ...NO_SALE,
     state: null,
     importKey: null,
   };
@@ -82,6 +86,7 @@ export function itemsOfRow(row) {
 
   Object.assign(item, sale);
   item.postings = places.map(({ market, postedAt }) => ({ market, postedAt, removed }));
+  if (id && row.text('details')) addDetails(row, item);
   item.state = stateOf(item);
   item.importKey = importKeyOf(item);
   const quantity = readQuantity(row, Boolean(sale));

@@ -1,6 +1,7 @@
 // The words that sellers put in cells: marketplaces, ticks, statuses and conditions.
 import { CONDITION_NAMES } from '@flipwren/common/goods';
 import { MARKETS } from '@flipwren/common/markets';
+import { oneLine } from '../wording.js';
 
 const NOT_ASCII = /[^ -~]/;
 // eslint-disable-next-line no-control-regex
@@ -13,8 +14,7 @@ const LONGEST_QUOTE = 40;
 const normal = (text, form) => (NOT_ASCII.test(text) ? text.normalize(form) : text);
 
 export const cleanText = (text) => normal(text.replace(UNPRINTABLE, ''), 'NFC').trim();
-export const oneLine = (text) => text.replace(/\s+/g, ' ');
-export const folded = (text) => oneLine(normal(text, 'NFKC')).trim().toLowerCase();
+export const folded = (text) => oneLine(normal(text, 'NFKC')).toLowerCase();
 export const saysNothing = (text) => NOTHING.test(text);
 
 /** Letters and digits alone, so that "Sold price", "SOLD_PRICE" and "soldPrice" are one word. */
