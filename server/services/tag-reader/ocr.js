@@ -4,8 +4,14 @@ const path = require('node:path');
 const ort = require('onnxruntime-node');
 const { DetectionService, RecognitionService, normalizeInputToRgb } = require('paddleocr');
 
-// One core, so that reading a tag never starves the requests being served beside it.
-const SESSION_OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1, logSeverityLevel: 3 };
+// One core, so that reading a tag never starves the requests being served beside it. No two pictures are the same
+// size, so memory patterns would hold some 200 MB and gain nothing.
+const SESSION_OPTIONS = {
+  intraOpNumThreads: 1,
+  interOpNumThreads: 1,
+  logSeverityLevel: 3,
+  enableMemPattern: false,
+};
 // A lone letter scores far lower with the detector than a word does.
 const DETECTION = {
   channelOrder: 'bgr',
