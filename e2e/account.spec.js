@@ -1,6 +1,19 @@
 const { randomUUID } = require('node:crypto');
-const { test, expect, expectAccessible, checkRecord, itemRecord, minutesAgo, posting } = require('./support');
-const { button, goBack, openTab, signInByPassword, snap, verdictOf } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  checkRecord,
+  itemRecord,
+  minutesAgo,
+  posting,
+  button,
+  goBack,
+  openTab,
+  signInByPassword,
+  snap,
+  verdictOf,
+} = require('./support');
 
 const password = 'a long password';
 

@@ -1,7 +1,17 @@
 const sharp = require('sharp');
 const { samplePicture } = require('../dev/samples/pictures');
-const { test, expect, expectAccessible } = require('./support');
-const { bestProfit, button, enterPrice, goBack, snap, typePrice, verdictOf } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  bestProfit,
+  button,
+  enterPrice,
+  goBack,
+  snap,
+  typePrice,
+  verdictOf,
+} = require('./support');
 
 test('acceptance 2: a $3 item likely to sell for $25 on eBay is a Buy at $18.39', async ({
   page,

@@ -1,5 +1,5 @@
 // The page that `npm run dev` serves: the phone's frame, the test logins and the dev controls.
-const { test, expect, button, enterTagPrice, snap, checkRecord, SAMPLES } = require('./support');
+const { test, expect, button, enterPrice, snap, checkRecord, SAMPLES } = require('./support');
 
 const controlsOf = (page) => page.getByRole('complementary', { name: 'Dev controls' });
 
@@ -29,7 +29,7 @@ test.describe('on a wide window', () => {
     expect(await page.getByRole('dialog').boundingBox()).toEqual(frame);
     await button(controlsOf(page), 'Fails').click();
     await expect(button(controlsOf(page), 'Fails')).toHaveAttribute('aria-pressed', 'true');
-    await enterTagPrice(page, '3.50');
+    await enterPrice(page, '3.50');
     await expect(button(page, 'Retry')).toBeVisible();
     expect(stack.model.callCount()).toBe(1);
   });
@@ -42,7 +42,7 @@ test.describe('on a wide window', () => {
     await button(controls, 'The library').click();
     await button(controls, 'Boots').click();
     await button(page, 'Pick a photo or screenshot').click();
-    await enterTagPrice(page, '9');
+    await enterPrice(page, '9');
     await expect(page.getByText('Daily limit reached, try tomorrow')).toBeVisible();
     await press('Clear daily limits');
     await button(page, 'Retry').click();
@@ -112,7 +112,7 @@ test('a snap in the camera’s very first moment holds the item, not a black fra
     });
   });
   await openApp();
-  await enterTagPrice(page, '3');
+  await enterPrice(page, '3');
   await expect(page.getByText('Red plaid flannel shirt', { exact: true }).first()).toBeVisible();
 });
 

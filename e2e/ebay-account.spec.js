@@ -1,5 +1,5 @@
 // Connecting eBay, setting it up, and reconnecting it.
-const { test, expect, expectAccessible } = require('./support');
+const { test, expect, expectAccessible, button } = require('./support');
 const {
   TITLE,
   consent,
@@ -12,7 +12,6 @@ const {
   publish,
   shown,
 } = require('./support/ebay');
-const { button } = require('./support/steps');
 
 async function openEbaySettings(page) {
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,5 +1,5 @@
 // The publish screen: what it asks, what it refuses, and how it gets through a bad connection.
-const { test, expect, expectAccessible, photoName } = require('./support');
+const { test, expect, expectAccessible, photoName, button } = require('./support');
 const {
   input,
   jacket,
@@ -10,7 +10,6 @@ const {
   publish,
   shown,
 } = require('./support/ebay');
-const { button } = require('./support/steps');
 
 test('a complete listing takes two taps from the editor, and is then revised and ended', async ({
   page,

@@ -1,7 +1,6 @@
 // Keeping a published item in step with where it sells.
-const { test: base, expect, expectAccessible, posting } = require('./support');
+const { test: base, expect, expectAccessible, posting, button } = require('./support');
 const { jacket, openAsSeller, openEditor, openItem, publish, shown } = require('./support/ebay');
-const { button } = require('./support/steps');
 
 const test = base.extend({
   /** Has one jacket, live on Depop and just published to eBay. */

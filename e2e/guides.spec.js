@@ -1,8 +1,7 @@
 // The marketplace guides and the gift post, on a server without eBay keys.
 const { MARKETS } = require('@flipwren/common/markets');
-const { test, expect, expectAccessible, button } = require('./support');
+const { test, expect, expectAccessible, button, goBack, openTab } = require('./support');
 const { field, readyItem, inHaul, openFromHaul, openGuide, copy } = require('./support/listing');
-const { goBack, openTab } = require('./support/sourcing');
 
 test.use({ stackOptions: { ebay: false } });
 

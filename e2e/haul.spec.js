@@ -1,5 +1,14 @@
-const { test, expect, expectAccessible, haulRecord, itemRecord } = require('./support');
-const { button, haulTotals, openTab, snap } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  haulRecord,
+  itemRecord,
+  button,
+  haulTotals,
+  openTab,
+  snap,
+} = require('./support');
 
 test('a verdict goes into the haul with one tap', async ({ page, openApp }) => {
   await openApp();

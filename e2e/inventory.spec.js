@@ -1,6 +1,5 @@
-const { test, expect, expectAccessible, itemRecord, posting } = require('./support');
+const { test, expect, expectAccessible, itemRecord, posting, goBack } = require('./support');
 const { daysAgo, listedShirt, soldShirt, partsOf } = require('./support/inventory');
-const { goBack } = require('./support/sourcing');
 
 test('acceptance 1: after signing in and onboarding, Haul and Inventory are empty', async ({
   page,

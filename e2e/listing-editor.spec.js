@@ -1,7 +1,7 @@
 // The listing editor by hand: typing, photos and saving.
 const sharp = require('sharp');
 const { samplePicture } = require('../dev/samples/pictures');
-const { test, expect, expectAccessible, button } = require('./support');
+const { test, expect, expectAccessible, button, goBack } = require('./support');
 const {
   field,
 
@@ -13,7 +13,6 @@ const {
   openGuide,
   copy,
 } = require('./support/listing');
-const { goBack } = require('./support/sourcing');
 
 test('offline, a listing is made by hand, copied, and kept', async ({ page, context, openApp, phone }) => {
   const { user } = await openApp();

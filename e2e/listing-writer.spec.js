@@ -2,7 +2,7 @@
 const { Tones } = require('../app/src/constants/theme.js');
 const { listingAnswer } = require('../dev/samples/listing-answers');
 const { samplePicture } = require('../dev/samples/pictures');
-const { test, expect, expectAccessible, button, itemRecord } = require('./support');
+const { test, expect, expectAccessible, button, itemRecord, goBack } = require('./support');
 const {
   field,
 
@@ -12,7 +12,6 @@ const {
   addPhotos,
   writeListing,
 } = require('./support/listing');
-const { goBack } = require('./support/sourcing');
 
 const KEYWORDS = "Men's Plaid Flannel Shirt Long Sleeve";
 const HIGHLIGHT = `rgb(${[...Buffer.from(Tones.warning.backgroundColor.slice(1), 'hex')].join(', ')})`;

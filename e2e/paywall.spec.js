@@ -1,5 +1,4 @@
-const { test, expect, expectAccessible } = require('./support');
-const { button, openTab, signInByPassword } = require('./support/sourcing');
+const { test, expect, expectAccessible, button, openTab, signInByPassword } = require('./support');
 
 test('acceptance 4: a fourth snap opens the paywall, and no check is stored', async ({
   page,

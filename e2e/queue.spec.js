@@ -1,5 +1,13 @@
-const { test, expect, expectAccessible } = require('./support');
-const { bestProfit, button, snap, signInByPassword, verdictOf } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  bestProfit,
+  button,
+  snap,
+  signInByPassword,
+  verdictOf,
+} = require('./support');
 
 test('acceptance 11: a check made offline is queued, and completes on reconnecting', async ({
   page,

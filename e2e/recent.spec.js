@@ -1,5 +1,15 @@
-const { test, expect, expectAccessible, checkRecord, itemRecord, minutesAgo } = require('./support');
-const { button, goBack, snap, verdictOf } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  checkRecord,
+  itemRecord,
+  minutesAgo,
+  button,
+  goBack,
+  snap,
+  verdictOf,
+} = require('./support');
 
 test('acceptance 10: the 51st check prunes the oldest one with no item', async ({ page, openApp, phone }) => {
   const item = itemRecord('paperback');

@@ -1,6 +1,5 @@
-const { test, expect, expectAccessible } = require('./support');
+const { test, expect, expectAccessible, signInByPassword } = require('./support');
 const { daysAgo, soldShirt, partsOf } = require('./support/inventory');
-const { signInByPassword } = require('./support/sourcing');
 
 test('tapping a reminder opens that item’s checklist, and deleting the item ends it', async ({
   page,

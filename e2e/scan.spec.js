@@ -1,5 +1,14 @@
-const { test, expect, expectAccessible, checkRecord, minutesAgo, SAMPLES } = require('./support');
-const { button, haulTotals, snap } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  checkRecord,
+  minutesAgo,
+  SAMPLES,
+  button,
+  haulTotals,
+  snap,
+} = require('./support');
 
 const storedTitles = async (phone, user) =>
   (await phone.storedRecords(user, 'items')).map((item) => item.title).sort();

@@ -1,8 +1,18 @@
 const sharp = require('sharp');
 const { MARKET_IDS } = require('@flipwren/common/markets');
 const { samplePicture } = require('../dev/samples/pictures');
-const { test, expect, expectAccessible, checkRecord, SAMPLES } = require('./support');
-const { bestProfit, button, goBack, openTab, verdictOf } = require('./support/sourcing');
+const {
+  test,
+  expect,
+  expectAccessible,
+  checkRecord,
+  SAMPLES,
+  bestProfit,
+  button,
+  goBack,
+  openTab,
+  verdictOf,
+} = require('./support');
 
 async function openVerdict(page) {
   await button(page, 'Recent').click();

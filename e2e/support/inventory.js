@@ -1,6 +1,6 @@
 // The parts of the inventory and its screens that several specs reach for.
 const { itemRecord, minutesAgo, posting } = require('./records');
-const { button } = require('./sourcing');
+const { button } = require('./steps');
 
 const daysAgo = (days) => minutesAgo(days * 24 * 60);
 

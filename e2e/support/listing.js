@@ -1,7 +1,7 @@
 // Steps through the listing editor, the guides and the gift post.
 const { expect } = require('@playwright/test');
 const { haulRecord, itemRecord, photoName } = require('./records');
-const { button, openTab } = require('./sourcing');
+const { button, openTab } = require('./steps');
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 

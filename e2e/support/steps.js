@@ -1,16 +1,42 @@
-// Steps through the app's screens that many specs share.
-const button = (within, name) => within.getByRole('button', { name, exact: true });
+// Steps through the app that browser tests and benchmarks share.
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+const goBack = (page) => button(page, 'Go back').click();
 
-/** Types a price such as '7.99' on the open price pad, and submits it. */
-async function enterTagPrice(page, price) {
-  const pad = page.getByRole('dialog', { name: 'Tag price' });
-  for (const key of price) await button(pad, key === '.' ? 'Decimal point' : key).click();
-  await button(pad, /^(Check price|Add to scan)$/).click();
+const verdictOf = (page) => page.getByRole('status', { name: 'Verdict' });
+const bestProfit = (page) => page.getByRole('group', { name: 'Best profit' });
+const haulTotals = (page) => page.getByRole('group', { name: 'Haul totals' });
+
+async function typePrice(page, price) {
+  for (const key of price) await button(page, key === '.' ? 'Decimal point' : key).click();
+}
+
+async function enterPrice(page, price) {
+  await typePrice(page, price);
+  await button(page, /^(Check price|Add to scan)$/).click();
 }
 
 async function snap(page, price) {
   await button(page, 'Take photo').click();
-  await enterTagPrice(page, price);
+  await enterPrice(page, price);
 }
 
-module.exports = { button, enterTagPrice, snap };
+async function signInByPassword(page, { email, password }) {
+  await button(page, 'Use a password instead').click();
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+module.exports = {
+  button,
+  openTab,
+  goBack,
+  verdictOf,
+  bestProfit,
+  haulTotals,
+  typePrice,
+  enterPrice,
+  snap,
+  signInByPassword,
+};
