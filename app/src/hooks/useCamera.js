@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
+import { CAPTURE_SIZE } from '../services/pictures';
 import { UserError } from '../utils/errors';
 import useAccount from './useAccount';
 
@@ -27,14 +28,15 @@ async function capture(view, triesLeft = WARM_UP_TRIES) {
 export default function useCamera() {
   const { connection } = useAccount();
   const [permission, askPermission, readPermission] = useCameraPermissions();
-  const focused = useIsFocused();
+  // Starting or stopping a camera is slow, so the change of screen is painted first.
+  const focused = useDeferredValue(useIsFocused());
   const view = useRef(null);
   const [state, setState] = useState('starting');
   const [torch, setTorch] = useState(false);
 
   // The user may come back from the system's settings with the permission changed.
   useEffect(() => connection.onWake(readPermission), [connection, readPermission]);
-  useFocusEffect(useCallback(() => () => setState('starting'), []));
+  if (!focused && state !== 'starting') setState('starting');
 
   function obstacle() {
     if (permission && !permission.granted) return permission.status === 'undetermined' ? 'unasked' : 'denied';
@@ -43,8 +45,7 @@ export default function useCamera() {
 
   const viewProps = {
     ref: view,
-    // A sixth of the sensor's pixels to encode and shrink, and still more than a check sends.
-    pictureSize: '1920x1080',
+    pictureSize: `${CAPTURE_SIZE.long}x${CAPTURE_SIZE.short}`,
     enableTorch: torch,
     onCameraReady: () => setState((before) => (before === 'broken' ? before : 'ready')),
     onMountError: () => setState('broken'),

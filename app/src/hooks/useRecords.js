@@ -1,7 +1,21 @@
-import { useState } from 'react';
-import { useIsFocused } from '@react-navigation/native';
-import { useStore } from 'zustand';
+import { useState, useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import useAccount from './useAccount';
+
+function watchWhileShown(records, type, navigation) {
+  let list = null;
+  return {
+    read() {
+      if (records.store.getState().loaded[type] && (!list || navigation.isFocused()))
+        list = records.all(type);
+      return list;
+    },
+    subscribe(onChange) {
+      const stops = [records.store.subscribe(onChange), navigation.addListener('focus', onChange)];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
 
 /**
  * Every record of a type, or null while they load. A screen that is out of sight keeps the list it last
@@ -9,11 +23,7 @@ import useAccount from './useAccount';
  */
 export default function useRecords(type) {
   const { records } = useAccount();
-  const focused = useIsFocused();
-  const latest = useStore(records.store, ({ loaded }) =>
-    focused && loaded[type] ? records.all(type) : null,
-  );
-  const [shown, setShown] = useState(latest);
-  if (latest && latest !== shown) setShown(latest);
-  return latest ?? shown;
+  const navigation = useNavigation();
+  const [{ subscribe, read }] = useState(() => watchWhileShown(records, type, navigation));
+  return useSyncExternalStore(subscribe, read);
 }

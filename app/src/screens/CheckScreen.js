@@ -19,7 +19,10 @@ import useRecords from '../hooks/useRecords';
 import useSettings from '../hooks/useSettings';
 import useShot from '../hooks/useShot';
 import useUser from '../hooks/useUser';
+import useWarmTabs from '../hooks/useWarmTabs';
 import { freeChecksLeft, scanChecks } from '../utils/checks';
+
+const OTHER_TABS = ['Haul', 'Inventory', 'Settings'];
 
 export default function CheckScreen({ navigation }) {
   const { preferences } = useAccount();
@@ -32,6 +35,7 @@ export default function CheckScreen({ navigation }) {
   const { shot, snap, pick, submit, retake } = useShot({ capture: camera.capture, inScan });
   const scan = useMemo(() => scanChecks(checks ?? []), [checks]);
   useBuyTaps(scan);
+  useWarmTabs(OTHER_TABS);
 
   const setMode = useAction((scanMode) =>
     scanMode && !user.isPro

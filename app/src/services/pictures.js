@@ -5,6 +5,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { CHECK_PHOTO_SIDE, LISTING_PHOTO_SIDE } from '@flipwren/common/limits';
 import { UserError } from '../utils/errors';
 
+/** What the live camera is asked for: a sixth of a sensor's pixels to encode and shrink, and more than a check sends. */
+export const CAPTURE_SIZE = { long: 1920, short: 1080 };
 export const FOR_CHECK = { side: CHECK_PHOTO_SIDE, quality: 0.6 };
 export const FOR_LISTING = { side: LISTING_PHOTO_SIDE, quality: 0.8 };
 

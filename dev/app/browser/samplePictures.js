@@ -1,4 +1,5 @@
 // Puts sample pictures behind the browser's camera and file chooser, so that Expo's own camera and picker still run.
+import { CAPTURE_SIZE } from '../../../app/src/services/pictures';
 import { pictureUrl } from './addresses';
 import { blobAt } from './blobs';
 import { storedValue } from './storedValue';
@@ -11,7 +12,15 @@ const TICKS_A_FRAME = 20;
 const cameraChoice = storedValue('camera', null);
 let scene;
 
-const loadScene = (url) => blobAt(url).then(createImageBitmap);
+// A phone's camera delivers only as many pixels as the app asks for. Expo's browser camera passes no size on.
+async function loadScene(url) {
+  const whole = await createImageBitmap(await blobAt(url));
+  const scale = Math.min(
+    1,
+    Math.sqrt((CAPTURE_SIZE.long * CAPTURE_SIZE.short) / (whole.width * whole.height)),
+  );
+  return createImageBitmap(whole, { resizeWidth: Math.round(whole.width * scale), resizeQuality: 'high' });
+}
 
 /** Each has `chosen()`, a sample's id or null for the real thing, and `show(id)`. */
 export const camera = {
