@@ -159,7 +159,7 @@ test('a backup brings records, photos, fees and reminders to another account', a
   await expectAccessible(page);
   const backup = await phone.shared(control(page, 'Back up now'));
   await expect(page.getByText(/^2 items, 3 photos/)).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'No backup yet' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Did you save the file?' })).toBeVisible();
   await expectAccessible(page);
   await control(page, 'Yes, it’s saved').click();
   await expect(page.getByRole('heading', { name: 'Last backup: Today' })).toBeVisible();

@@ -9,7 +9,6 @@ import RestoreTotals from '../components/files/RestoreTotals';
 import SeeInventory from '../components/files/SeeInventory';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
-import Txt from '../components/Txt';
 import useAccount from '../hooks/useAccount';
 import useAction from '../hooks/useAction';
 import useJob from '../hooks/useJob';
@@ -75,29 +74,30 @@ export default function BackupScreen() {
     );
   }
 
-  const actions =
-    made && !made.isKept ? (
-      <>
-        <Txt bold center>
-          Did you save the file off this phone?
-        </Txt>
-        <Button title="Yes, it’s saved" onPress={markKept.run} />
-      </>
-    ) : (
-      <>
-        <Button title="Back up now" disabled={open.busy} onPress={make.run} />
-        <Button
-          variant="link"
-          title="Restore from a backup"
-          busy={open.busy}
-          disabled={make.busy}
-          onPress={open.run}
-        />
-      </>
-    );
+  const isUnconfirmed = made && !made.isKept;
+  const actions = isUnconfirmed ? (
+    <Button title="Yes, it’s saved" onPress={markKept.run} />
+  ) : (
+    <>
+      <Button title="Back up now" disabled={open.busy} onPress={make.run} />
+      <Button
+        variant="link"
+        title="Restore from a backup"
+        busy={open.busy}
+        disabled={make.busy}
+        onPress={open.run}
+      />
+    </>
+  );
   return (
     <Screen footer={running ? <JobFooter job={running} /> : actions}>
-      {lastBackupAt ? (
+      {isUnconfirmed ? (
+        <Lead
+          icon="cloud-upload-outline"
+          title="Did you save the file?"
+          text="It counts as a backup once it is somewhere other than this phone."
+        />
+      ) : lastBackupAt ? (
         <Lead
           icon="archive-outline"
           title={`Last backup: ${dayName(lastBackupAt)}`}

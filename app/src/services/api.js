@@ -8,7 +8,7 @@ const noReply = () =>
   new UserError('Can’t reach Flipwren. Check your connection and try again.', { code: 'NO_REPLY' });
 
 function failureOf(error) {
-  if (axios.isCancel(error)) return new UserError('That was cancelled.', { code: 'CANCELLED' });
+  if (axios.isCancel(error)) return new UserError('That was canceled.', { code: 'CANCELLED' });
   // Android reports a timeout as a network error whose text is "timeout".
   if (error.code === 'ETIMEDOUT' || error.request?.responseText === 'timeout')
     return new UserError('That took too long. Try again.', { code: 'TIMEOUT' });

@@ -75,6 +75,9 @@ export function withField(item, name, value) {
     : edited;
 }
 
+export const withPriceRange = (item, ends) =>
+  withConfirmed({ ...item, priceMin: Math.min(...ends), priceMax: Math.max(...ends) }, 'priceRange');
+
 /** The flaw photos that no flaw describes. */
 export const undescribedPhotos = ({ photos, flaws }) =>
   photos.filter(({ name, kind }) => kind === 'flaw' && !flaws.some((flaw) => flaw.photo === name));

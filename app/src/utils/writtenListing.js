@@ -82,7 +82,8 @@ function withFoundFlaws(item, found) {
 /** An asking price is never replaced. With none, it starts at the middle of the range, in whole dollars. */
 function withPrices(item, { priceMin, priceMax }) {
   const askingPrice = item.askingPrice ?? Math.max(priceMin, Math.round((priceMin + priceMax) / 200) * 100);
-  return withDoubt({ ...item, priceMin, priceMax, askingPrice }, 'price', askingPrice === item.askingPrice);
+  const range = !writerOf(item).answered.includes('priceRange') && { priceMin, priceMax };
+  return withDoubt({ ...item, ...range, askingPrice }, 'price', askingPrice === item.askingPrice);
 }
 
 /** Takes in the server's `listing` for the photos `sent`. Where the seller has their own value, it is only offered. */

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { aspectField } from '@flipwren/common/ebay/aspects';
+import { Size } from '../../constants/theme';
 import { counted } from '../../services/formats';
 import Button from '../Button';
 import TitledCard from '../item/TitledCard';
@@ -9,11 +10,10 @@ import Row from '../Row';
 import AspectSheet from './AspectSheet';
 import PickerField from './PickerField';
 
-const LARGE_TEXT = 1.2;
-
 export default function AspectFields({ review }) {
   const [unfolded, setUnfolded] = useState(false);
-  const twoAbreast = useWindowDimensions().fontScale < LARGE_TEXT;
+  const { width, fontScale } = useWindowDimensions();
+  const twoAbreast = width / fontScale >= Size.wideScreen;
   const { aspects } = review.rules;
   const answers = review.listing.aspects;
   if (aspects.length === 0) return null;

@@ -4,17 +4,14 @@ import { dollars } from '../../services/formats';
 import { profitAt } from '../../utils/askingProfit';
 import { estimatedFee } from '../../utils/sales';
 import Card from '../Card';
-import Column from '../Column';
 import Profit from '../Profit';
 import Row from '../Row';
 import Txt from '../Txt';
 
 function Line({ text, children }) {
   return (
-    <Row>
-      <Column grow>
-        <Txt tone="muted">{text}</Txt>
-      </Column>
+    <Row spread wrap gap="xxs">
+      <Txt tone="muted">{text}</Txt>
       {children}
     </Row>
   );

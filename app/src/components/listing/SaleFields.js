@@ -1,15 +1,14 @@
 // Condition and asking price, with the price range that was estimated for the item.
 import { StyleSheet } from 'react-native';
 import useTypedValue from '../../hooks/useTypedValue';
-import { shortDollars } from '../../services/formats';
 import { withField } from '../../utils/listingEdits';
 import { centsFromText, priceProblem, textFromCents } from '../../utils/money';
 import { FIELD_LABELS } from '../../utils/readiness';
 import MoneyField from '../MoneyField';
 import Row from '../Row';
-import Txt from '../Txt';
 import ConditionField from './ConditionField';
 import Doubt from './Doubt';
+import PriceRange from './PriceRange';
 
 // Text that isn't a price is stored as none, so that an earlier amount is never posted in its place.
 const AS_CENTS = {
@@ -35,11 +34,7 @@ export default function SaleFields({ editor }) {
           {...price}
         />
       </Row>
-      {item.priceMin != null && item.priceMax != null ? (
-        <Txt variant="small" tone="muted">
-          Estimated to sell for {shortDollars(item.priceMin)} to {shortDollars(item.priceMax)}.
-        </Txt>
-      ) : null}
+      <PriceRange editor={editor} />
       <Doubt field="condition" named editor={editor} />
       <Doubt field="price" named editor={editor} />
     </>

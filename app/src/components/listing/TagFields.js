@@ -50,6 +50,9 @@ export default function TagFields({ editor }) {
             field={field}
             as={AS_NAME}
             editor={editor}
+            multiline
+            short
+            submitBehavior="blurAndSubmit"
             autoCapitalize="words"
             autoCorrect={false}
             placeholder={placeholderFor(item, field)}

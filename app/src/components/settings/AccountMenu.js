@@ -21,7 +21,7 @@ export default function AccountMenu() {
     const sure = await confirm({
       title: 'Delete your account?',
       message:
-        'Your account, and every check, item and photo on this phone, will be gone for good. Listings stay up on their marketplaces, and a subscription must be cancelled in your phone’s store settings.',
+        'Your account, and every check, item and photo on this phone, will be gone for good. Listings stay up on their marketplaces, and a subscription must be canceled in your phone’s store settings.',
       action: 'Delete everything',
       danger: true,
     });
