@@ -25,4 +25,6 @@ const modelFailed = (problem) =>
     cause: new Error(`Model: ${problem}`),
   });
 
-module.exports = { ApiError, invalidInput, signedOut, serverFull, modelFailed };
+const modelTimedOut = () => new ApiError('AI_TIMEOUT', 'Analyzing the photo took too long. Try again.');
+
+module.exports = { ApiError, invalidInput, signedOut, serverFull, modelFailed, modelTimedOut };

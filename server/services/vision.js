@@ -4,13 +4,13 @@ const https = require('node:https');
 const { text } = require('node:stream/consumers');
 const { setTimeout: pause } = require('node:timers/promises');
 const Ajv = require('ajv');
-const { ApiError, modelFailed } = require('../rules/api-error');
+const { modelFailed, modelTimedOut } = require('../rules/api-error');
 const { USUAL_DIALECT, readCompletion, readRefusal, requestBody } = require('../rules/chat-completions');
 
 const FIRST_BACKOFF_MS = 400;
 const MAX_BACKOFF_MS = 4000;
-
-const modelTimedOut = () => new ApiError('AI_TIMEOUT', 'Analyzing the photo took too long. Try again.');
+// Far more than the token limit lets a model write.
+const MAX_REPLY_BYTES = 1024 * 1024;
 
 function waitBefore(retry, retryAfter) {
   const backoff = Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** retry) * (0.5 + Math.random() / 2);
@@ -24,6 +24,16 @@ function post(address, options, body) {
     .request(address, { method: 'POST', ...options })
     .end(Buffer.from(JSON.stringify(body)));
   return new Promise((resolve, reject) => request.on('response', resolve).on('error', reject));
+}
+
+/** Stops reading at the bound. What was read still tells a refusal's cause, and is no usable answer. */
+async function* bounded(response) {
+  let bytes = 0;
+  for await (const chunk of response) {
+    yield chunk;
+    bytes += chunk.length;
+    if (bytes > MAX_REPLY_BYTES) return;
+  }
 }
 
 function createVisionClient({ url, model, apiKey, reasoningEffort, timeoutMs }) {
@@ -46,7 +56,7 @@ function createVisionClient({ url, model, apiKey, reasoningEffort, timeoutMs }) 
         { headers, signal },
         requestBody({ model, reasoningEffort }, spoken, question),
       );
-      const body = await text(response);
+      const body = await text(bounded(response));
       if (response.statusCode === 200) return { completion: body };
       return {
         ...readRefusal(response.statusCode, body, spoken),

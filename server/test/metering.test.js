@@ -210,3 +210,16 @@ test('a call that outlives its reservation is not charged on top of the one that
   assert.equal((await retry).status, 200);
   assert.deepEqual(await usage(user), ONE_FREE_CHECK);
 });
+
+test('work that is slow to start ends within its reservation, without asking the model', async () => {
+  const { user } = await server.signIn();
+  const parts = { ...server.parts, limits: { ...server.parts.limits, reservationMs: 5001 } };
+  const call = { userId: user.id, kind: 'check', id: randomUUID(), signal: new AbortController().signal };
+  const slowly = async (ask, stop) => {
+    await eventually(() => stop.aborted);
+    return ask({});
+  };
+  await assert.rejects(meteredCall(parts, call, slowly), { code: 'AI_TIMEOUT' });
+  assert.equal(server.vision.callCount(), 0);
+  assert.deepEqual(await usage(user), NOTHING_USED);
+});

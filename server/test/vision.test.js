@@ -177,3 +177,8 @@ test('a model that hangs is given up at the deadline', async () => {
   model.set({ failure: 'hang' });
   await assert.rejects(clientWith({ timeoutMs: 200 }).ask(QUESTION), { code: 'AI_TIMEOUT' });
 });
+
+test('a reply of many megabytes is not read to its end', async () => {
+  model.next({ answer: { brand: 'N'.repeat(4_000_000) } });
+  await assert.rejects(clientWith().ask(QUESTION), { code: 'AI_FAILED' });
+});

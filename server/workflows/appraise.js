@@ -6,8 +6,8 @@ const { normalisePhoto } = require('../services/photos');
 const { meteredCall } = require('./metered-call');
 
 function appraise(parts, { userId, id, photo, signal }) {
-  return meteredCall(parts, { userId, kind: 'check', id, signal }, async (ask) => {
-    const jpeg = await normalisePhoto(photo, CHECK_PHOTO_SIDE, signal);
+  return meteredCall(parts, { userId, kind: 'check', id, signal }, async (ask, stop) => {
+    const jpeg = await normalisePhoto(photo, CHECK_PHOTO_SIDE, stop);
     return readAppraisal(await ask(appraisalQuestion(jpeg)));
   });
 }

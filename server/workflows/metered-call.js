@@ -2,11 +2,13 @@
 // Reserving and settling are short transactions, and no connection is held between them.
 const { setTimeout: pause } = require('node:timers/promises');
 const { addReservation, drawFromFreePool, readStanding, settleReservation } = require('../queries/metering');
-const { serverFull } = require('../rules/api-error');
+const { modelTimedOut, serverFull } = require('../rules/api-error');
 const { chargesOf, dailyLimit, refusalOf } = require('../rules/metering');
 const { describeUser, withUserLock } = require('./users');
 
 const SETTLE_RETRY_MS = [100, 500, 1500];
+// Work ends this long before its reservation does. A call that outlived it would count toward no limit.
+const SETTLING_MS = 5000;
 
 /** Gives `{ replay }` for a finished id, and `{ reservationId, isFree }` for a call that may start. */
 function reserve(parts, request) {
@@ -39,19 +41,23 @@ async function despiteOutage(step) {
 }
 
 /**
- * Runs `work(ask)` at most once for this user, kind ('check' or 'listing') and id, and gives the object that it
- * returned together with the fresh `user`. `ask` is the vision client's, tied to `signal`. Work that throws uses
- * none of the free quota, and counts toward nothing at all if it had not yet asked.
+ * Runs `work(ask, stop)` at most once for this user, kind ('check' or 'listing') and id, and gives the object that
+ * it returned together with the fresh `user`. `stop` aborts with `signal` or when time is up, and `ask` is the vision
+ * client's, tied to it. Work that throws uses none of the free quota, and nothing at all if it had not yet asked.
  */
 async function meteredCall(parts, { userId, kind, id, signal }, work) {
   const { replay, reservationId, isFree } = await reserve(parts, { userId, kind, id });
   if (replay) return replay;
 
+  const clock = new AbortController();
+  const timer = setTimeout(() => clock.abort(modelTimedOut()), parts.limits.reservationMs - SETTLING_MS);
+  const stop = AbortSignal.any([signal, clock.signal]);
+
   const progress = { asked: false, answered: false };
   async function ask(question) {
-    signal.throwIfAborted();
+    stop.throwIfAborted();
     progress.asked = true;
-    return parts.vision.ask({ ...question, signal, onAnswer: () => (progress.answered = true) });
+    return parts.vision.ask({ ...question, signal: stop, onAnswer: () => (progress.answered = true) });
   }
   function finish(answer) {
     const charges = chargesOf({ ...progress, isFree, abandoned: signal.aborted, succeeded: answer !== null });
@@ -63,10 +69,12 @@ async function meteredCall(parts, { userId, kind, id, signal }, work) {
 
   let answer;
   try {
-    answer = await work(ask);
+    answer = await work(ask, stop);
   } catch (error) {
     await finish(null);
     throw error;
+  } finally {
+    clearTimeout(timer);
   }
   const user = await finish(answer);
   if (!user) throw serverFull();
