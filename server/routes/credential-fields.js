@@ -12,6 +12,8 @@ const ruledField = (name, problemOf) =>
 const emailField = () =>
   ruledField('email', credentials.emailProblem).customSanitizer(credentials.cleanEmail);
 const codeField = () => ruledField('code', credentials.codeProblem).customSanitizer(credentials.cleanCode);
-const newPasswordField = () => ruledField('password', credentials.passwordProblem);
+// Measured as it is hashed. Some letters grow when composed, and past 72 bytes it would never match.
+const newPasswordField = () =>
+  ruledField('password', (text) => credentials.passwordProblem(text.normalize('NFC')));
 
 module.exports = { emailField, codeField, newPasswordField };

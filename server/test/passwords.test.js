@@ -97,6 +97,11 @@ test('a network gets a hundred wrong tries, however many addresses it spreads th
   const guess = () => logIn(newEmail(), 'x'.repeat(73)).set(network);
   for (let batch = 0; batch < 4; batch += 1) await atOnce(25, () => guess().expect(401));
   assertRefused(await guess(), 'TOO_MANY_ATTEMPTS', /network/);
+
+  // Its refused tries must not go on to lock people out of their own accounts.
+  const { email } = await accountWith();
+  await atOnce(10, () => logIn(email, PASSWORD).set(network).expect(429));
+  await logIn(email, PASSWORD).set(fromNewNetwork()).expect(200);
 });
 
 test('right tries are not counted', async () => {
@@ -108,4 +113,9 @@ test('password work past the waiting line is refused at once', async () => {
   const passwords = createPasswords({ maxWaiting: 2 });
   const outcomes = await atOnce(3, () => passwords.inTurn(() => 'done').catch((error) => error.code));
   assert.deepEqual(outcomes, ['done', 'done', 'UNAVAILABLE']);
+});
+
+test('a password that outgrows 72 bytes when composed is refused, since it could never sign in', async () => {
+  const { api } = await server.signIn();
+  assertRefused(await putPassword(api, { password: '\u095B'.repeat(13) }), 'INVALID_INPUT', /too long/);
 });

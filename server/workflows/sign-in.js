@@ -19,11 +19,20 @@ const fingerprintsOf = ({ secrets }, email, code) => ({
   codeFingerprint: secrets.fingerprint(email, code),
 });
 
-/** Counts a try under each of `{ rule: subject }` in turn, and gives the function that takes them all back. */
+/** Counts a try under all of `{ rule: subject }` or, if one refuses, none. Gives the function that takes it back. */
 async function spendTries({ attempts }, subjects) {
-  const tries = Object.entries(subjects);
-  for (const [rule, subject] of tries) await attempts.spend(rule, subject);
-  return () => Promise.all(tries.map(([rule, subject]) => attempts.refund(rule, subject)));
+  const spent = [];
+  const refund = () => Promise.all(spent.map(([rule, subject]) => attempts.refund(rule, subject)));
+  try {
+    for (const [rule, subject] of Object.entries(subjects)) {
+      await attempts.spend(rule, subject);
+      spent.push([rule, subject]);
+    }
+  } catch (error) {
+    if (error.code === 'TOO_MANY_ATTEMPTS') await refund();
+    throw error;
+  }
+  return refund;
 }
 
 /** Never looks at the accounts, so neither the reply nor its timing tells whether one exists. */
