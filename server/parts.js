@@ -27,7 +27,7 @@ function buildParts(settings, { log = console, limits = LIMITS, ...handedIn } = 
     mailer: createMailer(settings.mail),
     vision: createVisionClient({ ...settings.vision, timeoutMs: limits.modelCallMs }),
     tagReader: createTagReader({ weightsFolder: settings.tagReaderWeights, timeLimitMs: limits.modelCallMs }),
-    ebay: settings.ebay && createEbayClient(settings.ebay),
+    ebay: settings.ebay && createEbayClient({ ...settings.ebay, workMs: limits.ebayWorkMs }),
     receipts: NO_RECEIPTS,
     ...handedIn,
   };

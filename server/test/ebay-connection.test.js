@@ -170,3 +170,16 @@ test('a notice that eBay did not sign changes nothing', async () => {
   }
   assert.equal(await isConnected(seller), true);
 });
+
+test('more unknown signing keys at once than are kept are each just refused', async () => {
+  const { body } = ebay.deletionNotice('a-stranger');
+  const held = Array.from({ length: 25 }, () => ebay.hold('getPublicKey'));
+  const replies = held.map(async (_, index) => {
+    const signature = Buffer.from(JSON.stringify({ kid: `key-${index}`, signature: 'AAAA' })).toString(
+      'base64',
+    );
+    return (await postNotice({ body, signature })).status;
+  });
+  for (const release of await Promise.all(held)) release();
+  assert.deepEqual([...new Set(await Promise.all(replies))], [412]);
+});

@@ -1,7 +1,10 @@
 // Whatever goes wrong while publishing, Retry ends with exactly one live listing.
 const assert = require('node:assert/strict');
 const { after, before, beforeEach, test } = require('node:test');
-const { dataOf, startEbayServer } = require('./support/ebay');
+const { createEbayClient } = require('../services/ebay');
+const { uploadPhoto } = require('../workflows/ebay/photos');
+const { assertRefused, dataOf, startEbayServer } = require('./support/ebay');
+const { picture } = require('./support/fixtures');
 const { eventually } = require('./support/harness');
 
 let server;
@@ -137,4 +140,51 @@ test('ending succeeds only once eBay agrees', async () => {
   ebay.fail('withdrawOffer', 'lost');
   await item.end().expect(200);
   assert.deepEqual(seller.live(), []);
+});
+
+test("a publish that times out at eBay's own gateway is not repeated while it may still land", async () => {
+  const { item } = await server.sellerWithItem();
+  ebay.fail('publishOffer', 504);
+  await item.publish().expect(502);
+  assert.equal((await item.publish().expect(409)).body.code, 'IN_PROGRESS');
+});
+
+test('an item that sells while its category is looked up is not written again', async () => {
+  const { seller, item } = await server.sellerWithItem();
+  await item.publish().expect(200);
+  await server.db.query('DELETE FROM ebay_taxonomy');
+  ebay.reset();
+  const held = ebay.hold('getItemAspectsForCategory');
+  const revising = assertRefused(item.revise({ price: 3000 }), 'sold');
+  const release = await held;
+  await item.read();
+  ebay.sell({ username: seller.username });
+  release();
+  await revising;
+  assert.ok(!ebay.calls.includes('createOrReplaceInventoryItem'));
+});
+
+test("a refusal of the application's own token doesn't ask the seller to reconnect", async () => {
+  const { api } = await server.connectedSeller();
+  ebay.fail('getCategorySuggestions', 403);
+  assert.equal((await api.get('/ebay/categories?q=teapot').expect(502)).body.code, 'EBAY_FAILED');
+  assert.ok(server.logs.some((line) => line.includes('keyset')));
+});
+
+for (const step of ['client_credentials', 'getDefaultCategoryTreeId']) {
+  test(`a shared look-up that hangs at ${step} ends with the time limit`, async () => {
+    const { application } = createEbayClient({ ...server.parts.settings.ebay, workMs: 300 });
+    ebay.hold(step);
+    await assert.rejects(application.aspects('57988', new AbortController().signal), { timedOut: true });
+  });
+}
+
+test('a photo whose sender has hung up is neither decoded nor sent to eBay', async () => {
+  const seller = await server.readySeller();
+  const photo = await picture(600, 800).jpeg().toBuffer();
+  const upload = { userId: seller.user.id, itemId: seller.item().itemId, name: 'a.jpg', photo };
+  await assert.rejects(uploadPhoto(server.parts, { ...upload, signal: AbortSignal.abort() }), {
+    name: 'AbortError',
+  });
+  assert.ok(!ebay.calls.includes('createImageFromFile'));
 });

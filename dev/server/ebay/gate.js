@@ -7,6 +7,12 @@ const FAULTS = {
   500() {
     throw new Refusal(500, 25001, 'A system error has occurred. Internal Server Error');
   },
+  504() {
+    throw new Refusal(504, 2003, 'Gateway timeout');
+  },
+  403() {
+    throw new Refusal(403, 1100, 'Access denied');
+  },
   429() {
     throw new Refusal(429, 2001, 'Too many requests.');
   },

@@ -37,7 +37,7 @@ function createSwitches(world) {
       dropTokens(world.refreshTokens, username);
     },
 
-    /** The next `times` calls of `operation` ('*' for any) meet `mode`: 500, 429 or 'lost'. */
+    /** The next `times` calls of `operation` ('*' for any) meet `mode`: 500, 504, 403, 429 or 'lost'. */
     fail(operation, mode, times = 1) {
       world.faults.push({ operation, mode, times });
     },

@@ -2,7 +2,7 @@
 const { Router } = require('express');
 const { param, query } = require('express-validator');
 const { photoUpload } = require('../../middleware/photo-upload');
-const { sendData } = require('../../middleware/replies');
+const { hangUpSignal, sendData } = require('../../middleware/replies');
 const { requireSignIn } = require('../../middleware/sign-in');
 const { readJson, requiredPhoto, validate } = require('../../middleware/validate');
 const {
@@ -45,7 +45,7 @@ function listingRoutes(parts) {
     photoUpload(parts, { photo: 1 }),
     validatePhoto,
     async (req, res) => {
-      await uploadPhoto(parts, { ...requestOf(req), photo: req.photos.photo[0] });
+      await uploadPhoto(parts, { ...requestOf(req), photo: req.photos.photo[0], signal: hangUpSignal(res) });
       sendData(res);
     },
   );

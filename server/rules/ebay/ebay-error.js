@@ -16,6 +16,11 @@ class EbayError extends Error {
     return this.errors.some(({ errorId }) => errorIds.includes(errorId));
   }
 
+  /** The token is invalid, or lacks the permission. */
+  get refusesToken() {
+    return this.has(1001, 1100);
+  }
+
   /** eBay may or may not have acted on the call. */
   get isUncertain() {
     return this.ebayStatus === NO_REPLY || this.ebayStatus >= 500;

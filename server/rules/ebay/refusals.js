@@ -69,7 +69,7 @@ function refusalOf(error) {
 function explainFailure(failure) {
   if (!(failure instanceof EbayError)) return failure;
   const { ebayStatus, errors, oauthError } = failure;
-  if (oauthError === 'invalid_grant' || failure.has(1001, 1100)) return mustReconnect();
+  if (oauthError === 'invalid_grant' || failure.refusesToken) return mustReconnect();
   const isOutage = errors.some((error) => /\b(system|internal) error\b/i.test(plainText(error)));
   if ([400, 403, 409].includes(ebayStatus) && errors.length > 0 && !isOutage) {
     const { field, message } = refusalOf(errors[0]);

@@ -1,6 +1,6 @@
 // The eBay calls that need no seller: taxonomy, conditions and the keys that sign notices.
 const { LRUCache } = require('lru-cache');
-const { allowing } = require('../../rules/ebay/ebay-error');
+const { EbayError, allowing } = require('../../rules/ebay/ebay-error');
 const { MARKETPLACE_ID } = require('../../rules/ebay/terms');
 const { sendWithToken } = require('./transport');
 
@@ -8,11 +8,11 @@ const NO_SUCH_KEY = 195001;
 const KEY_KEPT_MS = 60 * 60 * 1000;
 
 /** eBay allows only 1,000 of these grants a day, so callers share one until it expires. */
-function applicationTokens(oauth) {
+function applicationTokens(oauth, timeLimit) {
   const cache = new LRUCache({
     max: 1,
     async fetchMethod(_key, _stale, { options }) {
-      const { accessToken, expiresAt } = await oauth.applicationGrant();
+      const { accessToken, expiresAt } = await oauth.applicationGrant(timeLimit());
       options.ttl = Math.max(expiresAt - Date.now(), 1);
       return accessToken;
     },
@@ -23,19 +23,30 @@ function applicationTokens(oauth) {
   };
 }
 
-function createApplicationApi(hosts, oauth) {
-  const tokens = applicationTokens(oauth);
-  const get = (path, signal) => sendWithToken(tokens, hosts.api + path, { signal });
+/** A refusal of the application's own token must not read as the seller's, who can't mend it by reconnecting. */
+function blameKeyset(error) {
+  if (!error.refusesToken) throw error;
+  throw new EbayError(error.ebayStatus, { error: "the keyset's own token was refused" });
+}
+
+function createApplicationApi(hosts, oauth, workMs) {
+  // A look-up that requests share can't end with any one of them, so it has a limit of its own.
+  const timeLimit = () => AbortSignal.timeout(workMs);
+  const tokens = applicationTokens(oauth, timeLimit);
+  const get = (path, signal = timeLimit()) =>
+    sendWithToken(tokens, hosts.api + path, { signal }).catch(blameKeyset);
   const trees = new LRUCache({
     max: 1,
     fetchMethod: (id) => get(`/commerce/taxonomy/v1/get_default_category_tree_id?marketplace_id=${id}`),
   });
-  const publicKeys = new LRUCache({
-    max: 20,
-    ttl: KEY_KEPT_MS,
-    fetchMethod: async (id) =>
-      (await get(`/commerce/notification/v1/public_key/${id}`).catch(allowing(NO_SUCH_KEY)))?.key,
-  });
+  const publicKeys = new LRUCache({ max: 20, ttl: KEY_KEPT_MS });
+
+  /** Only a key that eBay gave takes a place, so made-up ids push nothing out. */
+  async function fetchKey(id) {
+    const reply = await get(`/commerce/notification/v1/public_key/${id}`).catch(allowing(NO_SUCH_KEY));
+    if (reply) publicKeys.set(id, reply.key);
+    return reply?.key;
+  }
 
   async function taxonomy(path, signal) {
     const { categoryTreeId } = await trees.fetch(MARKETPLACE_ID);
@@ -54,7 +65,7 @@ function createApplicationApi(hosts, oauth) {
         signal,
       ),
     knowsKey: (keyId) => publicKeys.has(keyId),
-    publicKey: (keyId) => publicKeys.fetch(keyId),
+    publicKey: (keyId) => publicKeys.get(keyId) ?? fetchKey(keyId),
   };
 }
 

@@ -15,7 +15,7 @@ function createEbayClient(settings) {
   return {
     oauth,
     vault: createVault(settings.tokenKey),
-    application: createApplicationApi(hosts, oauth),
+    application: createApplicationApi(hosts, oauth, settings.workMs),
     asSeller: (tokens, signal) => createSellerApi(hosts, tokens, signal),
     listingUrl: (listingId) => `${hosts.www}/itm/${listingId}`,
     sellingUrl: `${hosts.www}/sl/sell`,

@@ -42,8 +42,8 @@ function createOauth(hosts, { clientId, clientSecret, ruName }) {
       grant({ grant_type: 'authorization_code', code, redirect_uri: ruName }, { signal }),
     refresh: (refreshToken, signal) =>
       grant({ grant_type: 'refresh_token', refresh_token: refreshToken }, { repeatable: true, signal }),
-    applicationGrant: () =>
-      grant({ grant_type: 'client_credentials', scope: BASE_SCOPE }, { repeatable: true }),
+    applicationGrant: (signal) =>
+      grant({ grant_type: 'client_credentials', scope: BASE_SCOPE }, { repeatable: true, signal }),
     revoke: (token, signal) =>
       post(`${tokenUrl}/revoke`, { token, token_type_hint: 'refresh_token' }, { signal }),
   };

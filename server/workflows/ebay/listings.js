@@ -17,6 +17,8 @@ const { withListingLock } = require('./listing-lock');
 const { openSeller } = require('./seller');
 const { forgetCategory, loadCategory } = require('./taxonomy');
 
+const GATEWAY_TIMEOUT = 504;
+
 const notListed = () => new ApiError('NOT_FOUND', 'This item isn’t listed on the connected eBay account.');
 const alreadySold = () => refused('sold', 'This item has already sold on eBay.');
 
@@ -35,11 +37,10 @@ async function draftOf(parts, { listing, ...item }) {
   const { api, setup } = await openSeller(parts, item.userId);
   if (!setup) throw refused('postalCode', 'Finish the eBay set-up first.');
   const sku = skuOf(item.itemId);
-  const [category, photoUrls, staged, offer] = await Promise.all([
+  const [category, photoUrls, staged] = await Promise.all([
     loadCategory(parts, item.userId, listing.categoryId),
     findPhotoUrls(parts.db, item),
     takeStaged(parts.db, item),
-    api.findOffer(sku),
   ]);
   const [problem] = Object.entries(listingProblems(listing, category));
   if (problem) throw refused(...problem);
@@ -48,6 +49,8 @@ async function draftOf(parts, { listing, ...item }) {
     throw refused('photos', 'Some photos haven’t reached eBay yet. Try again.');
   const bodies = { item: itemBody(listing, imageUrls), terms: offerBody(listing, setup) };
   const fingerprint = parts.secrets.fingerprint(bodies);
+  // Read last: writing to a listing that sold during a slow category look-up would put it on sale again.
+  const offer = await api.findOffer(sku);
   return { api, sku, offer, state: stateOf(offer), ...bodies, fingerprint, isStaged: staged === fingerprint };
 }
 
@@ -96,7 +99,7 @@ async function goLive({ api, sku, keepLocked }, offerId) {
     const offer = await api.findOffer(sku).catch(() => null);
     if (stateOf(offer) === 'live') return offer.listing;
     // eBay may still be publishing it, and a retry must not start a second publish beside that one.
-    if (error.timedOut) keepLocked();
+    if (error.timedOut || error.ebayStatus === GATEWAY_TIMEOUT) keepLocked();
     throw error;
   }
 }

@@ -9,9 +9,9 @@ const { openSeller } = require('./seller');
 const MIN_SIDE = 500;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-async function uploadPhoto(parts, { userId, itemId, name, photo }) {
+async function uploadPhoto(parts, { userId, itemId, name, photo, signal }) {
   const { api } = await openSeller(parts, userId);
-  const jpeg = await normalisePhoto(photo, LISTING_PHOTO_SIDE);
+  const jpeg = await normalisePhoto(photo, LISTING_PHOTO_SIDE, signal);
   const { width, height } = await sharp(jpeg).metadata();
   // eBay would take it now and refuse the whole listing later, without saying which photo.
   if (Math.max(width, height) < MIN_SIDE) {
