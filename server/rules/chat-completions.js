@@ -1,5 +1,6 @@
 // The chat-completions protocol as llama.cpp, vLLM, Ollama and OpenAI-style hosts speak it: what to send,
 // how to read a reply, and what to do about a refused request.
+const { parseJson } = require('./json');
 
 /** Where hosts differ. A client starts with this, and keeps each change that a host asks for. */
 const USUAL_DIALECT = { tokenField: 'max_tokens', temperature: 0 };
@@ -40,14 +41,6 @@ function requestBody(
     ],
     response_format: { type: 'json_schema', json_schema: { name, strict: true, schema } },
   };
-}
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** Models write "" where the schema offers null. */

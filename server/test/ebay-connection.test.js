@@ -168,6 +168,10 @@ test('a notice that eBay did not sign changes nothing', async () => {
   for (const signature of [ebay.deletionNotice('someone-else').signature, unknownKey, 'not base64', '']) {
     await postNotice({ body, signature }).expect(412);
   }
+  const bottomless = '['.repeat(50_000) + ']'.repeat(50_000);
+  await postNotice({ ...ebay.deletionNotice(seller.username), body: bottomless })
+    .type('json')
+    .expect(412);
   assert.equal(await isConnected(seller), true);
 });
 

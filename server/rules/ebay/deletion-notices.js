@@ -1,5 +1,6 @@
 // The challenge and the signature of eBay's marketplace account deletion notices.
 const crypto = require('node:crypto');
+const { compactJson } = require('../json');
 
 const challengeResponse = (challengeCode, verificationToken, endpoint) =>
   crypto.createHash('sha256').update(challengeCode).update(verificationToken).update(endpoint).digest('hex');
@@ -18,10 +19,11 @@ function readSignature(header = '') {
 /** eBay signs the compact JSON. Its PEM has no line breaks, which OpenSSL rejects, so the key is read as DER. */
 function isSignedBy(publicKey, notice, signature) {
   const key = Buffer.from(publicKey.replace(/-----[A-Z ]+-----/g, ''), 'base64');
-  const signed = Buffer.from(JSON.stringify(notice));
+  const signed = compactJson(notice);
+  if (!signed) return false;
   return crypto.verify(
     'sha1',
-    signed,
+    Buffer.from(signed),
     { key, format: 'der', type: 'spki' },
     Buffer.from(signature, 'base64'),
   );

@@ -1,17 +1,10 @@
 // One HTTP call to eBay: its headers, its time limit, and repeats where repeating is safe.
 const { setTimeout: sleep } = require('node:timers/promises');
 const { EbayError } = require('../../rules/ebay/ebay-error');
+const { parseJson } = require('../../rules/json');
 
 const CALL_TIMEOUT_MS = 15_000;
 const RETRY_DELAYS_MS = [200, 800];
-
-function parseJson(text) {
-  try {
-    return text ? JSON.parse(text) : null;
-  } catch {
-    return undefined;
-  }
-}
 
 async function attempt(url, { method = 'GET', authorization, json, body, signal }) {
   let response;
@@ -39,7 +32,7 @@ async function attempt(url, { method = 'GET', authorization, json, body, signal 
   } finally {
     clearTimeout(timer);
   }
-  const reply = parseJson(text);
+  const reply = text ? parseJson(text) : null;
   if (!response.ok) throw new EbayError(response.status, reply);
   if (reply === undefined) throw new EbayError();
   return reply;
