@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Colors, Size, Spacing } from '../../constants/theme';
 import useSettings from '../../hooks/useSettings';
-import { dollars } from '../../services/formats';
+import { shortDollars } from '../../services/formats';
 import { expectedProfit } from '../../utils/hauls';
 import { coverOf, titleOf } from '../../utils/items';
 import Card from '../Card';
@@ -27,7 +27,7 @@ function HaulRow({ item, onEditCost }) {
             {titleOf(item)}
           </Txt>
           <Txt variant="small" tone="muted">
-            Paid {dollars(item.cost)}
+            Paid {shortDollars(item.cost)}
             {item.state === 'sold' ? ' · Sold' : ''}
             {profit === null ? ' · No estimate' : ''}
           </Txt>

@@ -20,7 +20,11 @@ export default function ItemHead({ item }) {
       <Photo name={coverOf(item)} size={Size.photo} />
       <Column gap="xs" grow>
         <Row wrap>
-          {price == null ? null : <Txt variant="title">{shortDollars(price)}</Txt>}
+          {price == null ? null : (
+            <Txt variant="title" fixedSize>
+              {shortDollars(price)}
+            </Txt>
+          )}
           <Badge text={name} tone={tone} />
         </Row>
         <Txt bold selectable role="heading" aria-level={2}>

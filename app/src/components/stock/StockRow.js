@@ -42,7 +42,7 @@ function StockRow({ item }) {
     <Card snug onPress={open} style={styles.card}>
       <Photo name={coverOf(item)} size={Size.thumb + Spacing.snug} />
       <Column gap="xs" grow>
-        <Row top>
+        <Row top wrap style={styles.head}>
           <Txt bold numberOfLines={2} style={styles.title}>
             {titleOf(item)}
           </Txt>
@@ -68,6 +68,7 @@ export default memo(StockRow);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: Spacing.snug },
-  title: { flex: 1, minWidth: 0 },
+  head: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   profit: { marginLeft: 'auto' },
 });
