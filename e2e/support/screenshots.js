@@ -11,7 +11,7 @@ async function screenshot(page, file) {
       document.fonts.status === 'loaded' &&
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
-  await page.screenshot({
+  return page.screenshot({
     path: file,
     animations: 'disabled',
     style: '#dev-controls .handle { display: none }',
@@ -20,8 +20,8 @@ async function screenshot(page, file) {
 
 /** Runs in the page, and gives the function that undoes it. Spares icons and display type, which the app caps. */
 function enlargeText(factor) {
-  // A phone doesn't scale the tab bar, the header, or text that has `allowFontScaling` off.
-  const unscaled = 'a[role=tab], h1[aria-level="1"], [data-testid=fixed-size]';
+  // A phone doesn't scale text that has `allowFontScaling` off.
+  const unscaled = '[data-testid=fixed-size]';
   const enlarged = [...document.querySelectorAll('[dir=auto], [dir=auto] *, input, textarea')]
     .map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);

@@ -33,7 +33,8 @@ export default function Screen({ list, footer, headerless, scrollRef, children }
       {list ? (
         <FlatList
           {...scrolling}
-          initialNumToRender={8}
+          strictMode
+          initialNumToRender={7}
           maxToRenderPerBatch={6}
           windowSize={5}
           ListHeaderComponent={children ? <View style={styles.heading}>{children}</View> : null}
@@ -54,7 +55,8 @@ export default function Screen({ list, footer, headerless, scrollRef, children }
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: Colors.page },
+  // A browser would otherwise restyle every element each time that the tab is hidden or shown.
+  screen: { flex: 1, backgroundColor: Colors.page, pointerEvents: 'auto' },
   content: { flexGrow: 1, padding: Spacing.md },
   spaced: { gap: Spacing.snug },
   rowGap: { height: Spacing.snug },

@@ -40,6 +40,7 @@ export const IconSize = { sm: 16, md: 20, lg: 24, empty: 48 };
 export const Size = {
   target: 48,
   mainButton: 56,
+  header: 56,
   tabBar: 60,
   thumb: 64,
   photo: 96,

@@ -22,7 +22,7 @@ import RecentScreen from '../screens/RecentScreen';
 import ScanResultsScreen from '../screens/ScanResultsScreen';
 import SoldScreen from '../screens/SoldScreen';
 import VerdictScreen from '../screens/VerdictScreen';
-import { stackOptions } from './options';
+import { SCREEN_OPTIONS } from './options';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -58,7 +58,7 @@ export default function AccountNavigator() {
   if (!onboarded) return <OnboardingScreen />;
 
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
       {DETAIL_SCREENS.map(([name, component, title]) => (
         <Stack.Screen key={name} name={name} component={component} options={{ title }} />
@@ -68,8 +68,8 @@ export default function AccountNavigator() {
         component={PaywallScreen}
         options={{
           title: 'Flipwren Pro',
-          presentation: 'modal',
-          headerLeft: () => null,
+          presentation: 'fullScreenModal',
+          headerBackVisible: false,
         }}
       />
     </Stack.Navigator>

@@ -7,7 +7,7 @@ import useSession from '../hooks/useSession';
 import PrivacyNoticeScreen from '../screens/PrivacyNoticeScreen';
 import SignInScreen from '../screens/SignInScreen';
 import AccountNavigator from './AccountNavigator';
-import { NAVIGATION_THEME, stackOptions } from './options';
+import { NAVIGATION_THEME, SCREEN_OPTIONS } from './options';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,7 +22,7 @@ export default function AppNavigator() {
           <AccountNavigator />
         </AccountContext>
       ) : (
-        <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen
             name="SignIn"
             component={SignInScreen}

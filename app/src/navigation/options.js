@@ -1,7 +1,7 @@
 // How React Navigation's own parts look.
 import { DefaultTheme } from '@react-navigation/native';
-import IconButton from '../components/IconButton';
-import { Colors, FontSize } from '../constants/theme';
+import { Colors } from '../constants/theme';
+import AppHeader from './AppHeader';
 
 export const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -15,14 +15,12 @@ export const NAVIGATION_THEME = {
   },
 };
 
-export const HEADER_OPTIONS = {
-  headerTintColor: Colors.accent,
-  headerTitleAlign: 'left',
-  headerTitleStyle: { color: Colors.text, fontSize: FontSize.lg, fontWeight: '600' },
+export const SCREEN_OPTIONS = {
+  header: ({ navigation, route, options, back }) => (
+    <AppHeader
+      title={options.title ?? route.name}
+      onBack={back && options.headerBackVisible !== false ? navigation.goBack : null}
+      headerRight={options.headerRight}
+    />
+  ),
 };
-
-export const stackOptions = ({ navigation }) => ({
-  ...HEADER_OPTIONS,
-  headerBackVisible: false,
-  headerLeft: () => <IconButton icon="chevron-back" label="Go back" onPress={navigation.goBack} />,
-});

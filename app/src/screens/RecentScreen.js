@@ -1,4 +1,5 @@
 // The latest 50 checks.
+import { memo } from 'react';
 import Card from '../components/Card';
 import CheckSummary from '../components/check/CheckSummary';
 import EmptyState from '../components/EmptyState';
@@ -15,7 +16,7 @@ import useRecords from '../hooks/useRecords';
 import { counted } from '../services/formats';
 import { nameOf, recentChecks } from '../utils/checks';
 
-function RecentRow({ check }) {
+const RecentRow = memo(function RecentRow({ check }) {
   const { checks } = useAccount();
   const { confirm, toast } = usePrompts();
   const remove = useAction(() => checks.remove(check.id).then(() => toast('Check deleted')));
@@ -44,7 +45,7 @@ function RecentRow({ check }) {
       </Card>
     </SwipeToDelete>
   );
-}
+});
 
 const renderRow = ({ item }) => <RecentRow check={item} />;
 

@@ -1,4 +1,5 @@
 // The scan's checks with their verdicts, and one tap to put every Buy in the haul.
+import { memo } from 'react';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import BoughtNotice from '../components/check/BoughtNotice';
@@ -19,7 +20,7 @@ import useSettings from '../hooks/useSettings';
 import { counted, dollars } from '../services/formats';
 import { isBuy, scanChecks, scanTally } from '../utils/checks';
 
-function ScanRow({ check }) {
+const ScanRow = memo(function ScanRow({ check }) {
   const { checks } = useAccount();
   const settings = useSettings();
   const item = useRecord('items', check.itemId);
@@ -38,7 +39,7 @@ function ScanRow({ check }) {
       ) : null}
     </Card>
   );
-}
+});
 
 const renderRow = ({ item }) => <ScanRow check={item} />;
 

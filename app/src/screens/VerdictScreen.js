@@ -44,7 +44,13 @@ function Verdict({ check }) {
         )}
         {judgement ? (
           <>
-            <Figures check={check} judgement={judgement} />
+            <Figures
+              checkId={check.id}
+              estimate={check.estimate}
+              ownPrice={check.ownPrice}
+              tagPrice={check.tagPrice}
+              mostToPay={judgement.mostToPay}
+            />
             <ConfirmNotes notes={check.estimate?.confirmNotes ?? []} />
             <Txt variant="caption" tone="muted">
               Estimates before shipping and sales tax, not guarantees. For a valuable item, check sold

@@ -1,4 +1,5 @@
 // What floats at the top of the camera: the quota badge, the way to recent checks, and a word when offline.
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ import Row from '../Row';
 import Tappable from '../Tappable';
 import Txt from '../Txt';
 
-export default function CameraTopBar({ checksLeft }) {
+function CameraTopBar({ checksLeft }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const online = useOnline();
@@ -42,6 +43,8 @@ export default function CameraTopBar({ checksLeft }) {
     </Column>
   );
 }
+
+export default memo(CameraTopBar);
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: Spacing.md },

@@ -1,4 +1,5 @@
 // The scan so far, newest first: a thumbnail and a status for each check.
+import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Colors, Radius, Spacing } from '../../constants/theme';
@@ -10,7 +11,7 @@ import Row from '../Row';
 import Tappable from '../Tappable';
 import Txt from '../Txt';
 
-function Thumbnail({ check }) {
+const Thumbnail = memo(function Thumbnail({ check }) {
   const navigation = useNavigation();
   const { word, tone } = useCheckStatus(check);
   return (
@@ -32,7 +33,7 @@ function Thumbnail({ check }) {
       </Txt>
     </Tappable>
   );
-}
+});
 
 const renderThumbnail = ({ item }) => <Thumbnail check={item} />;
 

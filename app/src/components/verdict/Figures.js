@@ -1,5 +1,5 @@
 // The fast/likely/top toggle, the best profit, and the table of marketplaces.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { marketById } from '@flipwren/common/markets';
 import { Spacing } from '../../constants/theme';
@@ -20,18 +20,18 @@ import MarketTable from './MarketTable';
 
 const SPEEDS = { fast: 'Fast', likely: 'Likely', top: 'Top' };
 
-export default function Figures({ check, judgement: { mostToPay } }) {
+function Figures({ checkId, estimate, ownPrice, tagPrice, mostToPay }) {
   const { checks } = useAccount();
   const settings = useSettings();
   const [speed, setSpeed] = useState('likely');
-  const { rows, otherRows, best, waitDays } = figuresAt(speed, check, check.tagPrice, settings);
-  const dropOwnPrice = useAction(() => checks.update(check.id, { ownPrice: null }));
+  const { rows, otherRows, best, waitDays } = figuresAt(speed, { estimate, ownPrice }, tagPrice, settings);
+  const dropOwnPrice = useAction(() => checks.update(checkId, { ownPrice: null }));
 
   return (
     <>
       {best ? (
-        <Card role="group" aria-label="Best profit" style={check.estimate && styles.underSegments}>
-          {check.estimate ? (
+        <Card role="group" aria-label="Best profit" style={estimate && styles.underSegments}>
+          {estimate ? (
             <Segments label="Selling speed" options={SPEEDS} value={speed} onChange={setSpeed} />
           ) : null}
           <Row spread wrap style={styles.figures}>
@@ -54,11 +54,9 @@ export default function Figures({ check, judgement: { mostToPay } }) {
             <Txt variant="small">
               {mostToPay === null
                 ? `Under your ${shortDollars(settings.minProfit)} minimum even if free`
-                : `${mostToPay >= check.tagPrice ? 'Still a Buy up to' : 'A Buy if you can get it for'} ${dollars(mostToPay)}`}
+                : `${mostToPay >= tagPrice ? 'Still a Buy up to' : 'A Buy if you can get it for'} ${dollars(mostToPay)}`}
             </Txt>
-            {check.estimate?.confidence === 'low' && !check.ownPrice ? (
-              <Badge tone="warning" text="Rough guess" />
-            ) : null}
+            {estimate?.confidence === 'low' && !ownPrice ? <Badge tone="warning" text="Rough guess" /> : null}
           </Row>
         </Card>
       ) : (
@@ -67,16 +65,18 @@ export default function Figures({ check, judgement: { mostToPay } }) {
           text={`None of your marketplaces ${rows.every((row) => row.refusal) ? 'takes' : 'has a price for'} this item.`}
         />
       )}
-      {check.ownPrice && check.estimate ? (
+      {ownPrice && estimate ? (
         <Notice
           text="These figures follow your own price."
           action={{ title: 'Use estimate', onPress: dropOwnPrice.run }}
         />
       ) : null}
-      <MarketTable rows={rows} otherRows={check.estimate ? otherRows : []} best={best} />
+      <MarketTable rows={rows} otherRows={estimate ? otherRows : []} best={best} />
     </>
   );
 }
+
+export default memo(Figures);
 
 const styles = StyleSheet.create({
   underSegments: { paddingTop: Spacing.xs },
