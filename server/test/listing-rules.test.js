@@ -176,3 +176,34 @@ test('any answer at all gives storable text, no brand or size without a tag, and
     );
   });
 });
+
+test('a brand or fibre run into a style tag is still caught', () => {
+  const listing = ground(
+    { styleTags: ['vintagenike', 'guccistyle', 'silkblouse', 'cottonshirt', 'veganleather'] },
+    SHARP,
+  );
+  assert.deepEqual(listing.styleTags, ['silkblouse', 'cottonshirt', 'veganleather']);
+  assert.deepEqual(listing.confirmReasons, { styleTags: "The tag doesn't show silk." });
+});
+
+test('other words for a fibre or its share are held to the tag too', () => {
+  const isFlagged = (description, fibres) =>
+    ground({ description }, ['ALDER & FINCH', 'M', fibres]).needsConfirm.includes('description');
+  for (const claim of ['Woolen', 'Calfskin', 'Cowhide', 'Camel hair', 'Pure cotton', '100 percent cotton']) {
+    assert.equal(isFlagged(`${claim} shirt.`, '60% COTTON 40% POLYESTER'), true, claim);
+  }
+  assert.equal(isFlagged('Pure cotton shirt.', '100% COTTON'), false);
+});
+
+test('the lower line of a stacked name is not the brand', () => {
+  const brandFor = (brand) => ground({ brand }, ['CHAPS', 'RALPH LAUREN']).brand;
+  assert.deepEqual(['Ralph Lauren', 'Chaps', 'Chaps Ralph Lauren'].map(brandFor), [
+    null,
+    'Chaps',
+    'Chaps Ralph Lauren',
+  ]);
+});
+
+test('a title with nothing but the brand and size needs confirming', () => {
+  assert.deepEqual(ground({ title: '' }, SHARP).needsConfirm, ['title']);
+});

@@ -32,10 +32,10 @@ async function readTagPhoto({ tagReader, log }, jpeg, signal) {
 }
 
 function writeListing(parts, { userId, id, photos, signal }) {
-  return meteredCall(parts, { userId, kind: 'listing', id, signal }, async (ask) => {
-    const jpegs = await normaliseAll(photos, signal);
+  return meteredCall(parts, { userId, kind: 'listing', id, signal }, async (ask, stop) => {
+    const jpegs = await normaliseAll(photos, stop);
     const unwanted = new AbortController();
-    const reading = readTagPhoto(parts, jpegs.tag, AbortSignal.any([signal, unwanted.signal]));
+    const reading = readTagPhoto(parts, jpegs.tag, AbortSignal.any([stop, unwanted.signal]));
     try {
       const [answer, tag] = await Promise.all([ask(listingQuestion(jpegs)), reading]);
       // A reading cut short by a hang-up must not be stored, or the retry would replay a listing with no brand.

@@ -1,7 +1,7 @@
 // Says which fields of a written listing the seller must confirm, and why.
 const { CONFIRMABLE_FIELDS } = require('@flipwren/common/goods');
 const { WORD_BRAND } = require('./brand-mentions');
-const { unbackedFibres } = require('./fibres');
+const { unbackedFibres, withFibresApart } = require('./fibres');
 const { squash } = require('./tag-words');
 
 const list = (items) => new Intl.ListFormat('en').format(items.map(String));
@@ -67,7 +67,7 @@ const textsOf = ({ title, description, category, styleTags, flaws }) => ({
   title,
   description,
   category,
-  styleTags: styleTags.join(', '),
+  styleTags: styleTags.map(withFibresApart).join(', '),
   flaws: flaws.map(({ name, location }) => `${name}, ${location}`).join('. '),
 });
 

@@ -7,7 +7,8 @@ const FIBRES = new Map(
   wordList(`COTTON,COTON,ALGODON SILK,SOIE WOOL,MERINO,LAINE MERINO LAMBSWOOL CASHMERE MOHAIR ALPACA ANGORA LINEN,FLAX
     HEMP BAMBOO LEATHER,SUEDE SUEDE SHEARLING SHEEPSKIN LAMBSKIN FUR MINK DOWN POLYESTER,POLIESTER NYLON,POLYAMIDE
     POLYAMIDE,NYLON SPANDEX,ELASTANE,LYCRA ELASTANE,SPANDEX,LYCRA LYCRA RAYON,VISCOSE VISCOSE,RAYON MODAL
-    LYOCELL,TENCEL TENCEL ACRYLIC ACETATE`).map((entry) => [entry.split(',')[0], entry.split(',')]),
+    LYOCELL,TENCEL TENCEL ACRYLIC ACETATE WOOLEN,WOOL,MERINO WOOLLEN,WOOL,MERINO CALFSKIN COWHIDE GOATSKIN DEERSKIN
+    PIGSKIN NUBUCK CAMELHAIR,CAMEL RAMIE`).map((entry) => [entry.split(',')[0], entry.split(',')]),
 );
 const NAME = [...FIBRES.keys()].join('|');
 const IMITATION = new RegExp(
@@ -19,12 +20,18 @@ const DIRECTION =
   /BUTTON[ -]DOWN|(?<!(?:GOOSE|DUCK|%) ?)\bDOWN\b(?![ -](?:FILL|JACKET|VEST|COAT|PUFFER|PARKA))/g;
 const CLAIM = new RegExp(`(?:(\\d+) ?% ?(?:ORGANIC |RECYCLED |PIMA )?|\\b)(${NAME})\\b`, 'g');
 
+const inPlainTerms = (text) =>
+  fold(text)
+    .replace(/ ?PER ?CENT\b/g, '%')
+    .replace(/(?:100 ?% ?)?\b(?:PURE|ALL)[ -]/g, '100% ')
+    .replace(/CAMEL(?:['’]S)?[ -]HAIR/g, 'CAMELHAIR');
+
 /** Each run of letters on the tag, with the percentage that last came before it on its line. */
 function printedWords(lines) {
   return lines
     .filter((line) => line.confidence >= SURE)
     .flatMap((line) =>
-      fold(line.text)
+      inPlainTerms(line.text)
         .replace(IMITATION, ' ')
         .split(/(?<!\d)(?=\d+ ?%)/),
     )
@@ -47,8 +54,14 @@ function unbackedFibres(text, lines) {
       (word) =>
         (!percent || percent === word.percent) && FIBRES.get(fibre).some((proof) => shows(word, proof)),
     );
-  const claims = [...fold(text).replace(IMITATION, ' ').replace(DIRECTION, ' ').matchAll(CLAIM)];
+  const claims = [...inPlainTerms(text).replace(IMITATION, ' ').replace(DIRECTION, ' ').matchAll(CLAIM)];
   return [...new Set(claims.filter((claim) => !isBacked(claim)).map(([claim]) => claim.toLowerCase()))];
 }
 
-module.exports = { unbackedFibres };
+// Only names that no ordinary word holds: "fur" is in "furniture".
+const RUN_TOGETHER = /(?<!faux|vegan)(cotton|silk|cashmere|linen|leather|suede|merino|mohair|alpaca|wool)/gi;
+
+/** Sets apart the fibres in a style tag such as "silkblouse". */
+const withFibresApart = (tag) => (/[ -]/.test(tag) ? tag : tag.replace(RUN_TOGETHER, ' $1 '));
+
+module.exports = { unbackedFibres, withFibresApart };

@@ -76,7 +76,8 @@ function groundListing(answer, tag, flawPhotoCount) {
     unexplainedFlawPhotos: flawPhotos.filter((index) => !flaws.some((flaw) => flaw.photo === index)),
     tagText: [...new Set(legibleText(tag.lines))],
   };
-  const confirmReasons = doubtsAbout(listing, { tag, cutFields, modelDoubts: answer.needsConfirm });
+  const modelDoubts = keywords ? answer.needsConfirm : [...answer.needsConfirm, 'title'];
+  const confirmReasons = doubtsAbout(listing, { tag, cutFields, modelDoubts });
   return { ...listing, needsConfirm: Object.keys(confirmReasons), confirmReasons };
 }
 

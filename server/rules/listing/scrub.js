@@ -1,12 +1,14 @@
 // Takes every brand and size that the tag doesn't back out of the model's text.
 const { ANNOUNCED_BRAND, KNOWN_BRAND, brandPartShape, brandShape } = require('./brand-mentions');
 const { cutOut } = require('./cut-out');
+const { KNOWN_BRANDS } = require('./known-brands');
 const { CLOSING_SIZE_WORD, SIZE_SHAPES, sizeShape } = require('./size-mentions');
 const { squash } = require('./tag-words');
 const { verifyBrand } = require('./verify-brand');
 const { sizesOnTag, verifySize } = require('./verify-size');
 
 const KEYWORD_SIZE_SHAPES = [...SIZE_SHAPES, CLOSING_SIZE_WORD];
+const KNOWN_NAMES = KNOWN_BRANDS.map(squash);
 
 /** `proposed` and `verified` are each `{ brand, size }`. */
 function createScrubber(proposed, verified, lines) {
@@ -30,7 +32,8 @@ function createScrubber(proposed, verified, lines) {
   }
 
   const keywords = scrubber(KEYWORD_SIZE_SHAPES);
-  const badName = squash(badBrand ?? '');
+  const printed = lines.map((line) => squash(line.text)).join('');
+  const badNames = [squash(badBrand ?? ''), ...KNOWN_NAMES.filter((name) => !printed.includes(name))];
 
   return {
     sentences: scrubber(SIZE_SHAPES),
@@ -39,7 +42,7 @@ function createScrubber(proposed, verified, lines) {
 
     /** Style tags run their words together, as in "vintagenike". A shorter name would be found in plain words. */
     isCleanStyleTag: (text) =>
-      keywords(text) === text && !(badName.length >= 4 && squash(text).includes(badName)),
+      keywords(text) === text && !badNames.some((name) => name.length >= 4 && squash(text).includes(name)),
 
     /** Keywords without the verified brand and size, so that each can be put in its place. */
     bare(text) {

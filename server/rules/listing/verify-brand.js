@@ -44,6 +44,17 @@ function sitsInSmallPrint(line, lines) {
   );
 }
 
+/** Under CHAPS in lettering as large, RALPH LAUREN is the rest of that name. A lone letter may be a logo. */
+function endsAnotherName(line, lines) {
+  const [above] = paragraphAbove(line, lines);
+  return (
+    above?.confidence >= SURE &&
+    squash(above.text).length > 2 &&
+    !isCareText(above.text) &&
+    !isSize(above.text)
+  );
+}
+
 /** The proposal when it fills one or more neighbouring lines of the tag, otherwise null. */
 function verifyBrand(proposal, lines) {
   const name = squash(fold(proposal ?? '').replace(/^\s*THE\s/, ''));
@@ -54,7 +65,8 @@ function verifyBrand(proposal, lines) {
   const startsName = (line) =>
     mayStartName(squash(line.text)) &&
     runsFrom(line, lines, MAX_NAME_LINES).some((run) => shape.test(squash(run))) &&
-    !sitsInSmallPrint(line, lines);
+    !sitsInSmallPrint(line, lines) &&
+    !endsAnotherName(line, lines);
   return lines.some(startsName) ? proposal.trim() : null;
 }
 
