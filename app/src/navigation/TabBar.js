@@ -5,7 +5,6 @@ import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
 import Txt from '../components/Txt';
 import { Colors, Radius, Size, Spacing } from '../constants/theme';
-import useEbayNews from '../hooks/useEbayNews';
 
 const ICONS = { Check: 'scan', Haul: 'bag-handle', Inventory: 'shirt', Settings: 'settings' };
 
@@ -28,8 +27,7 @@ const TabButton = memo(function TabButton({ name, selected, hasNews, navigate })
   );
 });
 
-export default function TabBar({ state, navigation, insets }) {
-  const news = useEbayNews();
+export default function TabBar({ state, navigation, insets, news }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, index) => (
