@@ -9,6 +9,7 @@ const { startSite } = require('./site');
 const steps = require('./steps');
 
 // Chromium's own remarks, such as on a refusal or a lost connection that a test brings about.
+// The last is expo-camera's, when the camera is left just as it starts.
 const NOT_OURS = /^(Failed to load resource|Canvas2D:)/;
 
 const test = base.extend({
