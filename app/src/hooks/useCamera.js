@@ -1,9 +1,10 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { CAPTURE_SIZE } from '../services/pictures';
 import { UserError } from '../utils/errors';
 import useAccount from './useAccount';
+import useAfterPaint from './useAfterPaint';
 
 const WARM_UP_TRIES = 40;
 const WARM_UP_PAUSE_MS = 50;
@@ -28,8 +29,7 @@ async function capture(view, triesLeft = WARM_UP_TRIES) {
 export default function useCamera() {
   const { connection } = useAccount();
   const [permission, askPermission, readPermission] = useCameraPermissions();
-  // Starting or stopping a camera is slow, so the change of screen is painted first.
-  const focused = useDeferredValue(useIsFocused());
+  const focused = useAfterPaint(useIsFocused());
   const view = useRef(null);
   const [state, setState] = useState('starting');
   const [torch, setTorch] = useState(false);

@@ -2,8 +2,11 @@ import { useState, useSyncExternalStore } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import useAccount from './useAccount';
 
-function watchWhileShown(records, type, navigation) {
+const CATCH_UP_MS = 500;
+
+function watchWhileShown(records, type, navigation, catchesUp) {
   let list = null;
+  let timer = null;
   return {
     read() {
       if (records.store.getState().loaded[type] && (!list || navigation.isFocused()))
@@ -11,7 +14,16 @@ function watchWhileShown(records, type, navigation) {
       return list;
     },
     subscribe(onChange) {
-      const stops = [records.store.subscribe(onChange), navigation.addListener('focus', onChange)];
+      function follow() {
+        clearTimeout(timer);
+        if (catchesUp && list) timer = setTimeout(() => onChange((list = records.all(type))), CATCH_UP_MS);
+        onChange();
+      }
+      const stops = [
+        records.store.subscribe(follow),
+        navigation.addListener('focus', onChange),
+        () => clearTimeout(timer),
+      ];
       return () => stops.forEach((stop) => stop());
     },
   };
@@ -19,11 +31,12 @@ function watchWhileShown(records, type, navigation) {
 
 /**
  * Every record of a type, or null while they load. A screen that is out of sight keeps the list it last
- * showed, so a save elsewhere never makes it sort a large stock again.
+ * showed, so a save elsewhere never makes it sort a large stock again. One that is cheap to redraw
+ * can ask to catch up once the changes pause, and is then ready when it is next shown.
  */
-export default function useRecords(type) {
+export default function useRecords(type, { catchesUp = false } = {}) {
   const { records } = useAccount();
   const navigation = useNavigation();
-  const [{ subscribe, read }] = useState(() => watchWhileShown(records, type, navigation));
+  const [{ subscribe, read }] = useState(() => watchWhileShown(records, type, navigation, catchesUp));
   return useSyncExternalStore(subscribe, read);
 }

@@ -14,8 +14,8 @@ import { currentHaul, itemsOfHaul } from '../utils/hauls';
 export default function HaulScreen({ navigation }) {
   const account = useAccount();
   const { confirm } = usePrompts();
-  const hauls = useRecords('hauls');
-  const stock = useRecords('items');
+  const hauls = useRecords('hauls', { catchesUp: true });
+  const stock = useRecords('items', { catchesUp: true });
   const haul = useMemo(() => hauls && currentHaul(hauls), [hauls]);
   const items = useMemo(() => stock && itemsOfHaul(stock, haul), [stock, haul]);
 

@@ -2,7 +2,7 @@
 import { listedSince } from './postings.js';
 
 // Each state goes by the date and the price that its rows show.
-const dateOf = (item) => Date.parse(item.soldAt ?? listedSince(item) ?? item.createdAt);
+const dateOf = (item) => item.soldAt ?? listedSince(item) ?? item.createdAt;
 const priceOf = (item) => item.soldPrice ?? item.askingPrice;
 // Padded digits put Bin 9 before Bin 10.
 const alphabetically = (field) => (item) =>

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** `value`, once the screen has been painted with its change. Slow work that follows it then delays no tap. */
+export default function useAfterPaint(value) {
+  const [painted, setPainted] = useState(value);
+  useEffect(() => {
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setPainted(value))));
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return painted;
+}
