@@ -137,3 +137,14 @@ test("a new single check doesn't sit out the pause left by a dead spot", async (
   api.failure = null;
   expect(checkOf(await snap(phone.account)).status).toBe('done');
 });
+
+test("a check that can't be saved leaves the waiting ones on their timer", async () => {
+  api.failure = 'NO_REPLY';
+  const id = await snap(phone.account);
+  phone.services.storage.failsWrite = () => true;
+  await expect(snap(phone.account)).rejects.toMatchObject({ code: 'NOT_SAVED' });
+  phone.services.storage.failsWrite = () => false;
+  api.failure = null;
+  await pass(2000);
+  expect(checkOf(id).status).toBe('done');
+});

@@ -30,6 +30,8 @@ export function createChecks(account) {
           return draft.put('checks', newCheck({ id, photo, tagPrice, source, inScan, createdAt: draft.now }));
         });
       } catch (error) {
+        // No change was stored to wake the queue, and its timer may have been ended above.
+        account.queue.resume();
         await records.dropUnusedPhotos([photo]);
         throw error;
       }
