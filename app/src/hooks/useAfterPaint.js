@@ -4,8 +4,9 @@ import { useEffect, useState } from 'react';
 export default function useAfterPaint(value) {
   const [painted, setPainted] = useState(value);
   useEffect(() => {
+    if (painted === value) return undefined;
     let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(() => setPainted(value))));
     return () => cancelAnimationFrame(frame);
-  }, [value]);
+  }, [painted, value]);
   return painted;
 }

@@ -14,9 +14,13 @@ function watchWhileShown(records, type, navigation, catchesUp) {
       return list;
     },
     subscribe(onChange) {
+      function catchUp() {
+        list = records.all(type);
+        onChange();
+      }
       function follow() {
         clearTimeout(timer);
-        if (catchesUp && list) timer = setTimeout(() => onChange((list = records.all(type))), CATCH_UP_MS);
+        if (catchesUp && list) timer = setTimeout(catchUp, CATCH_UP_MS);
         onChange();
       }
       const stops = [

@@ -1,6 +1,7 @@
 // Making a backup, and restoring one.
 import { useEffect, useState } from 'react';
 import Button from '../components/Button';
+import BackupStatus from '../components/files/BackupStatus';
 import JobFooter from '../components/files/JobFooter';
 import Lead from '../components/files/Lead';
 import Points from '../components/files/Points';
@@ -12,9 +13,8 @@ import Screen from '../components/Screen';
 import useAccount from '../hooks/useAccount';
 import useAction from '../hooks/useAction';
 import useJob from '../hooks/useJob';
-import useSettings from '../hooks/useSettings';
 import useLeaveWarning from '../hooks/useLeaveWarning';
-import { counted, dayName, fileSize } from '../services/formats';
+import { counted, fileSize } from '../services/formats';
 
 const ABOUT = [
   ['images-outline', 'One file holds it all', 'Every item, sale, check, haul and photo, and your fees.'],
@@ -32,7 +32,6 @@ const ABOUT = [
 
 export default function BackupScreen() {
   const { stockFiles } = useAccount();
-  const { lastBackupAt } = useSettings();
   const [made, setMade] = useState(null);
   const [backup, setBackup] = useState(null);
   const [restored, setRestored] = useState(null);
@@ -91,26 +90,7 @@ export default function BackupScreen() {
   );
   return (
     <Screen footer={running ? <JobFooter job={running} /> : actions}>
-      {isUnconfirmed ? (
-        <Lead
-          icon="cloud-upload-outline"
-          title="Did you save the file?"
-          text="It counts as a backup once it is somewhere other than this phone."
-        />
-      ) : lastBackupAt ? (
-        <Lead
-          icon="archive-outline"
-          title={`Last backup: ${dayName(lastBackupAt)}`}
-          text={made ? null : 'What you have added since is only on this phone.'}
-        />
-      ) : (
-        <Lead
-          icon="archive-outline"
-          tone="warning"
-          title="No backup yet"
-          text="Your stock is only on this phone. Flipwren keeps no copy of it."
-        />
-      )}
+      <BackupStatus made={made} isUnconfirmed={isUnconfirmed} />
       {made ? (
         <Notice
           tone="good"
